@@ -1,0 +1,28 @@
+import { StartupError } from '../../src/config';
+import { assertDatabaseReachable } from '../../src/database/connection';
+import { runCommand } from '../../src/runCommand';
+import { getDevelopmentDatabaseUrl } from '../databases';
+import type { Command } from './commands/command';
+import { financeCommands } from './commands/financeCommands';
+import { residentCommands } from './commands/residentCommands';
+import { connectBackOffice } from './connection';
+
+const commands: Command[] = [...residentCommands, ...financeCommands];
+
+function formatUsage({ name, parameterNames }: Command): string {
+  return ['  npm run back-office --', name, ...parameterNames.map((parameterName) => `<${parameterName}>`)].join(' ');
+}
+
+runCommand(async () => {
+  const [commandName, ...commandArguments] = process.argv.slice(2);
+  const command = commands.find(({ name }) => name === commandName);
+  if (command?.parameterNames.length !== commandArguments.length) {
+    throw new StartupError(['Usage:', ...(command ? [command] : commands).map(formatUsage)].join('\n'));
+  }
+
+  const databaseUrl = getDevelopmentDatabaseUrl();
+  await assertDatabaseReachable(databaseUrl);
+  const backOffice = connectBackOffice(databaseUrl);
+  console.log(await command.run(backOffice, ...commandArguments));
+  await backOffice.end();
+});

@@ -1,0 +1,18 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+import { parseConfig } from '../src/config';
+import { runCommand } from '../src/runCommand';
+import { runServer } from '../src/server';
+import { loadEnvironmentFiles } from './environment';
+
+/** The browser preview is served from another port, so it needs CORS. The release server sends no CORS header. */
+function wrapApp(app: Express): Express {
+  return express()
+    .use(cors({ exposedHeaders: ['Retry-After'], maxAge: 600 }))
+    .use(app);
+}
+
+runCommand(async () => {
+  loadEnvironmentFiles();
+  await runServer({ config: parseConfig(process.env), wrapApp });
+});

@@ -1,0 +1,21 @@
+import type { Logger } from 'pino';
+import { createRateLimiters, type RateLimiters } from './auth/rateLimits';
+import type { Config } from './config';
+import { createDatabase, createPool, type Database } from './database/connection';
+
+/** What every route handler depends on. One instance per server process. */
+export interface Context {
+  config: Config;
+  logger: Logger;
+  database: Database;
+  rateLimiters: RateLimiters;
+}
+
+export function createContext(config: Config, logger: Logger): Context {
+  const pool = createPool(config.DATABASE_URL, logger);
+  return { config, logger, database: createDatabase(pool), rateLimiters: createRateLimiters(pool) };
+}
+
+export async function closeContext(context: Context): Promise<void> {
+  await context.database.destroy();
+}

@@ -1,0 +1,13 @@
+import { DatabaseError } from 'pg';
+
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention (includes statement timeout).
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+// pg reports socket failures and pool timeouts as plain errors.
+const CONNECTION_FAILURE_PATTERN =
+  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|Connection terminated|timeout exceeded when trying to connect|not queryable/;
+
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (error instanceof DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
+  if (error instanceof AggregateError) return error.errors.some(isDatabaseUnavailable);
+  return error instanceof Error && CONNECTION_FAILURE_PATTERN.test(error.message);
+}

@@ -1,0 +1,48 @@
+import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { problemSchema } from './problems';
+import { JSON_BODY_FORMAT, type Route, type RouteSpec } from './route';
+
+function describeSuccess({ result, responseContentType, isIdempotentCreate }: RouteSpec): RouteConfig['responses'] {
+  if (responseContentType) {
+    return { 200: { description: 'OK', content: { [responseContentType]: { schema: { type: 'string' } } } } };
+  }
+  if (!result) return { 204: { description: 'No content' } };
+
+  const content = { 'application/json': { schema: result } };
+  if (!isIdempotentCreate) return { 200: { description: 'OK', content } };
+  return {
+    200: { description: 'A repeated request: the existing record', content },
+    201: { description: 'Created', content },
+  };
+}
+
+function describeRoute({ spec, isPublic }: Route): RouteConfig {
+  const { contentType } = spec.bodyFormat ?? JSON_BODY_FORMAT;
+  return {
+    method: spec.method,
+    path: spec.path.replace(/:(\w+)/g, '{$1}'),
+    operationId: spec.operationId,
+    summary: spec.summary,
+    security: isPublic ? [] : [{ accessToken: [] }],
+    request: {
+      params: spec.params,
+      query: spec.query,
+      body: spec.body && { required: true, content: { [contentType]: { schema: spec.body } } },
+    },
+    responses: {
+      ...describeSuccess(spec),
+      default: { description: 'Error', content: { 'application/problem+json': { schema: problemSchema } } },
+    },
+  };
+}
+
+export function createOpenApiDocument(routes: Route[]): object {
+  const registry = new OpenAPIRegistry();
+  registry.registerComponent('securitySchemes', 'accessToken', { type: 'http', scheme: 'bearer' });
+  for (const route of routes) registry.registerPath(describeRoute(route));
+
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Gatehouse API', version: '1.0.0' },
+  });
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+/** Every error that the API returns. A code is part of the public contract and never changes meaning. */
+export const PROBLEM_TYPES = {
+  malformed_request: { status: 400, title: 'The request cannot be parsed' },
+  validation_failed: { status: 400, title: 'One or more fields are invalid' },
+  invalid_credentials: { status: 401, title: 'The email or password is incorrect' },
+  invalid_token: { status: 401, title: 'The token is missing, unknown or expired' },
+  account_deleted: { status: 401, title: 'The account has been deleted' },
+  not_found: { status: 404, title: 'The record does not exist or is not visible to this resident' },
+  payload_too_large: { status: 413, title: 'The request body exceeds the size limit' },
+  rate_limited: { status: 429, title: 'Too many requests' },
+  internal_error: { status: 500, title: 'Unexpected server error' },
+  service_unavailable: { status: 503, title: 'The database is unavailable' },
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_TYPES;
+
+const fieldErrorSchema = z.object({ field: z.string(), code: z.string() });
+export type FieldError = z.infer<typeof fieldErrorSchema>;
+
+export const problemSchema = z
+  .object({
+    title: z.string(),
+    status: z.int(),
+    code: z.enum(Object.keys(PROBLEM_TYPES) as ProblemCode[]),
+    errors: z.array(fieldErrorSchema).optional(),
+  })
+  .meta({ id: 'Problem', description: 'RFC 9457 problem document.' });
+
+interface ProblemDetails {
+  errors?: FieldError[];
+  retryAfterSeconds?: number;
+}
+
+export class ProblemError extends Error {
+  constructor(
+    readonly code: ProblemCode,
+    readonly details: ProblemDetails = {},
+  ) {
+    super(PROBLEM_TYPES[code].title);
+  }
+}
+
+export function requireRecord<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new ProblemError('not_found');
+  return row;
+}

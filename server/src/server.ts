@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+import { promisify } from 'node:util';
+import type { Express } from 'express';
+import { createApp } from './app';
+import type { Config } from './config';
+import { closeContext, createContext } from './context';
+import { assertDatabaseReachable } from './database/connection';
+import { createLogger } from './logger';
+
+export interface ServerOptions {
+  config: Config;
+  /** Lets an entry point mount the API inside its own Express app. */
+  wrapApp?: (app: Express) => Express;
+}
+
+function createHttpServer({ TLS_CERT_FILE, TLS_KEY_FILE }: Config, app: Express): http.Server {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return http.createServer(app);
+  return https.createServer({ cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }, app);
+}
+
+/** Serves the API until SIGINT or SIGTERM, then finishes the requests in flight. */
+export async function runServer({ config, wrapApp = (app) => app }: ServerOptions): Promise<void> {
+  await assertDatabaseReachable(config.DATABASE_URL);
+  const logger = createLogger(config.LOG_LEVEL);
+  const context = createContext(config, logger);
+
+  const server = createHttpServer(config, wrapApp(createApp(context))).listen(config.PORT, config.HOST);
+  await once(server, 'listening');
+  logger.info({ host: config.HOST, port: config.PORT }, 'listening');
+
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await promisify(server.close.bind(server))();
+  await closeContext(context);
+}
