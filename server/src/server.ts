@@ -8,6 +8,7 @@ import { createApp } from './app';
 import type { Config } from './config';
 import { closeContext, createContext } from './context';
 import { assertDatabaseReachable } from './database/connection';
+import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
 
 export interface ServerOptions {
@@ -21,17 +22,18 @@ function createHttpServer({ TLS_CERT_FILE, TLS_KEY_FILE }: Config, app: Express)
   return https.createServer({ cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }, app);
 }
 
-/** Serves the API until SIGINT or SIGTERM, then finishes the requests in flight. */
+/** Serves the API and runs jobs until SIGINT or SIGTERM, then finishes the requests and jobs in flight. */
 export async function runServer({ config, wrapApp = (app) => app }: ServerOptions): Promise<void> {
   await assertDatabaseReachable(config.DATABASE_URL);
   const logger = createLogger(config.LOG_LEVEL);
   const context = createContext(config, logger);
+  const worker = await startWorker(context);
 
   const server = createHttpServer(config, wrapApp(createApp(context))).listen(config.PORT, config.HOST);
   await once(server, 'listening');
   logger.info({ host: config.HOST, port: config.PORT }, 'listening');
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  await promisify(server.close.bind(server))();
+  await Promise.all([promisify(server.close.bind(server))(), worker.stop()]);
   await closeContext(context);
 }

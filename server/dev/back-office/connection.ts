@@ -2,6 +2,8 @@ import { Pool, type PoolClient, type QueryResultRow } from 'pg';
 
 /** A pool or a transaction's client. */
 export type BackOffice = Pick<Pool, 'query'>;
+/** For functions that open their own transaction. */
+export type BackOfficePool = Pool;
 
 /** Connects with only the grants of grants/back-office.sql, as the estate's real back office does. */
 export function connectBackOffice(databaseUrl: string): Pool {

@@ -10,7 +10,13 @@ export interface RateLimiters {
 }
 
 export function createRateLimiters(pool: Pool): RateLimiters {
-  const store = { storeClient: pool, storeType: 'pool', tableName: 'rate_limits', tableCreated: true };
+  const store = {
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+  };
   return {
     passwordFailuresByAccount: new RateLimiterPostgres({ ...store, keyPrefix: 'account', points: 10, duration: 900 }),
     // A whole estate may share one address behind its Wi-Fi.

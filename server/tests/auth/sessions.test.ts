@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { expireAccessToken, expireSession } from '../support/databaseOwner';
 import { createClient, createSignedInResident, databaseOwner } from '../support/testServer';
 
 function postRefresh(refreshToken: string) {
@@ -7,7 +8,7 @@ function postRefresh(refreshToken: string) {
 
 it('refuses an expired access token', async () => {
   const { client, residentId } = await createSignedInResident();
-  await databaseOwner.query('UPDATE sessions SET access_expires_at = now() WHERE resident_id = $1', [residentId]);
+  await expireAccessToken(databaseOwner, residentId);
 
   const response = await client.get('/me');
 
@@ -44,7 +45,7 @@ it('refuses a refresh token after its successor was presented', async () => {
 
 it('refuses to refresh an expired session', async () => {
   const { refreshToken, residentId } = await createSignedInResident();
-  await databaseOwner.query('UPDATE sessions SET expires_at = now() WHERE resident_id = $1', [residentId]);
+  await expireSession(databaseOwner, residentId);
 
   const response = await postRefresh(refreshToken);
 

@@ -1,5 +1,4 @@
 // Importing this module gives the test file its own in-process server on the shared test database.
-import { Pool } from 'pg';
 import supertest from 'supertest';
 import { afterAll, inject } from 'vitest';
 import { connectBackOffice } from '../../dev/back-office/connection';
@@ -7,6 +6,7 @@ import { createApp } from '../../src/app';
 import { parseConfig } from '../../src/config';
 import { closeContext, createContext } from '../../src/context';
 import { createLogger } from '../../src/logger';
+import { connectDatabaseOwner } from './databaseOwner';
 import { createResident, type ResidentOptions } from './fixtures';
 
 export const databaseUrl = inject('databaseUrl');
@@ -15,8 +15,7 @@ export const server = createApp(context).listen(0, '127.0.0.1');
 
 /** Staff's connection, limited to the back office's grants. */
 export const backOffice = connectBackOffice(databaseUrl);
-/** The database owner's connection, for what neither staff nor the API can do (such as ageing a session). */
-export const databaseOwner = new Pool({ connectionString: databaseUrl, max: 2 });
+export const databaseOwner = connectDatabaseOwner(databaseUrl);
 
 afterAll(async () => {
   server.closeAllConnections();
