@@ -1,0 +1,21 @@
+export const auth = {
+  title: 'Welcome home',
+  subtitle: 'Sign in with the details your estate gave you.',
+  email: 'Email',
+  emailPlaceholder: 'you@example.com',
+  password: 'Password',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  forgotPassword: 'Forgot your password? Your estate office can reset it.',
+  sessionExpired: 'Your session has ended, so we signed you out. Sign in again to carry on.',
+  errors: {
+    emailRequired: 'Enter your email address.',
+    emailInvalid: "That doesn't look like an email address.",
+    passwordRequired: 'Enter your password.',
+    invalidCredentials: 'Invalid credentials',
+    offline: "You're offline. Connect to the internet to sign in.",
+    rateLimited_one: 'Too many attempts. Try again in a minute.',
+    rateLimited_other: 'Too many attempts. Try again in {{count}} minutes.',
+    failed: "We couldn't sign you in. Try again in a moment.",
+  },
+} as const;

@@ -1,0 +1,41 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
+import { getApiFailure, type ApiFailure } from '@/services/api/apiFailure';
+import type { Services } from '../services';
+
+const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, ApiFailure> = async (config, { extra }) => {
+  try {
+    return { data: await (extra as Services).apiClient.request(config) };
+  } catch (error) {
+    return { error: getApiFailure(error) };
+  }
+};
+
+export const TAG_TYPES = [
+  'Resident',
+  'Properties',
+  'Account',
+  'Levies',
+  'Statements',
+  'Issues',
+  'Notices',
+  'Sos',
+  'DeletionRequest',
+] as const;
+
+/** Each resource injects its endpoints from its own file. Every query's response is cached on the phone. */
+export const api = createApi({
+  baseQuery: sendRequest,
+  tagTypes: TAG_TYPES,
+  keepUnusedDataFor: Infinity,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+/** `infiniteQueryOptions` for a list with a keyset `nextCursor`. */
+export const CURSOR_PAGINATION = {
+  initialPageParam: null,
+  getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
+};

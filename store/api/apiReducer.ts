@@ -1,0 +1,51 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import type { CachedResponse } from '@/services/cache/responseCache';
+import { api } from './api';
+
+type ApiState = ReturnType<typeof api.reducer>;
+export type QueryEntries = ApiState['queries'];
+
+export const responsesRestored = createAction<CachedResponse[]>('responseCache/restored');
+/** Discards every response whose arguments or data contain one of the ids. */
+export const responsesDiscarded = createAction<{ ids: string[] }>('responseCache/discarded');
+
+function createQueryEntries(responses: CachedResponse[]): QueryEntries {
+  const entries = responses.map(({ cacheKey, endpointName, args, data, fetchedAt }) => [
+    cacheKey,
+    {
+      status: QueryStatus.fulfilled,
+      requestId: cacheKey,
+      endpointName,
+      originalArgs: args,
+      data,
+      startedTimeStamp: fetchedAt,
+      fulfilledTimeStamp: fetchedAt,
+    },
+  ]);
+  return Object.fromEntries(entries) as QueryEntries;
+}
+
+function omitEntriesContaining(queries: QueryEntries, ids: string[]): QueryEntries {
+  const remainingEntries = Object.entries(queries).filter(([, entry]) => {
+    const text = JSON.stringify([entry?.originalArgs, entry?.data]);
+    return !ids.some((id) => text.includes(id));
+  });
+  return Object.fromEntries(remainingEntries);
+}
+
+/** RTK Query's reducer, extended so that its entries are the in-memory copy of the offline cache. */
+export function reduceApiState(previousState: ApiState | undefined, action: UnknownAction): ApiState {
+  // On invalidation, focus and reconnection, RTK Query removes the responses that no screen shows.
+  // Keeping them lets those screens open offline; they refetch on mount.
+  if (previousState && api.internalActions.removeQueryResult.match(action)) return previousState;
+
+  const state = api.reducer(previousState, action);
+  if (responsesRestored.match(action)) {
+    return { ...state, queries: { ...createQueryEntries(action.payload), ...state.queries } };
+  }
+  if (responsesDiscarded.match(action)) {
+    return { ...state, queries: omitEntriesContaining(state.queries, action.payload.ids) };
+  }
+  return state;
+}

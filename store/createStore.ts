@@ -1,0 +1,43 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { api } from './api/api';
+import { monitorDeviceStatus } from './deviceStatusSlice';
+import { startListeners } from './listeners';
+import { rootReducer } from './rootReducer';
+import type { Services } from './services';
+import { launchCompleted } from './session/sessionSlice';
+import { restoreSession } from './session/sessionThunks';
+import { restoreTheme } from './themeSlice';
+import type { AppDispatch, RootState } from './types';
+
+export interface AppStore extends Store<RootState> {
+  dispatch: AppDispatch;
+  /** Restores the theme and the session, and starts background work. Returns the function that stops it. */
+  launch: () => () => void;
+}
+
+export function createStore(services: Services): AppStore {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      // The two development checks walk the whole response cache on every action.
+      getDefaultMiddleware({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+
+  function launch(): () => void {
+    startListeners(listeners.startListening);
+    const stopMonitoring = store.dispatch(monitorDeviceStatus());
+    // If the phone's storage cannot be read, the app opens on Sign-in with the system theme.
+    void Promise.allSettled([store.dispatch(restoreTheme()), store.dispatch(restoreSession())]).then(() =>
+      store.dispatch(launchCompleted()),
+    );
+    return () => {
+      stopMonitoring();
+      listeners.clearListeners();
+    };
+  }
+
+  return { ...store, launch };
+}

@@ -1,0 +1,38 @@
+import { t } from '@/i18n/i18n';
+import { ApiError, getApiFailure } from '@/services/api/apiFailure';
+import type { Schemas } from '@/services/api/types';
+import { downloadFile } from '@/services/files/downloadFile';
+import { getPropertyPath } from '@/services/storage/residentStorage';
+import { formatPeriod } from '@/utils/dates';
+import { createFileName } from '@/utils/fileNames';
+import { selectIsOnline } from '../deviceStatusSlice';
+import { requireResidentId } from '../session/sessionSlice';
+import type { AppThunk } from '../types';
+
+interface StatementPdfRequest {
+  statement: Schemas['Statement'];
+  unitLabel: string;
+  onProgress: (fraction: number) => void;
+}
+
+/** Downloads the PDF, since staff may have corrected it, and falls back to the stored copy if the server is unreachable. */
+export function shareStatementPdf({ statement, unitLabel, onProgress }: StatementPdfRequest): AppThunk {
+  return async (_dispatch, getState, services) => {
+    const { fileStorage, shareSheet } = services;
+    const fileName = createFileName(
+      t('finances.pdf.fileName', { period: formatPeriod(statement), unit: unitLabel }),
+      'pdf',
+    );
+    const path = getPropertyPath(requireResidentId(getState()), statement.propertyId, statement.id, fileName);
+
+    try {
+      if (!selectIsOnline(getState())) throw new ApiError({ code: 'network_failure' });
+      await downloadFile(services, { url: `/statements/${statement.id}/pdf`, path, signature: '%PDF-', onProgress });
+    } catch (error) {
+      const isUnreachable = ['network_failure', 'service_unavailable'].includes(getApiFailure(error).code);
+      if (!isUnreachable || !fileStorage.hasFile(path)) throw error;
+    }
+    const uri = fileStorage.getUri(path);
+    await shareSheet.shareFile({ uri, fileName, mimeType: 'application/pdf', uti: 'com.adobe.pdf' });
+  };
+}

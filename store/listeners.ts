@@ -1,0 +1,10 @@
+import { startCachePersistence } from './api/cachePersistence';
+import { startStatementPrefetch } from './finances/statementPrefetch';
+import { startPropertyListeners } from './properties/propertyListeners';
+import type { StartListening } from './types';
+
+export function startListeners(startListening: StartListening): void {
+  startCachePersistence(startListening);
+  startPropertyListeners(startListening);
+  startStatementPrefetch(startListening);
+}

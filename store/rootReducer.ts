@@ -1,0 +1,17 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { reduceApiState } from './api/apiReducer';
+import { deviceStatusSlice } from './deviceStatusSlice';
+import { propertiesSlice } from './properties/propertiesSlice';
+import { sessionSlice } from './session/sessionSlice';
+import { themeSlice } from './themeSlice';
+import { toastSlice } from './toastSlice';
+
+// A slice that holds a resident's data resets itself on sessionEnded.
+export const rootReducer = combineReducers({
+  api: reduceApiState,
+  deviceStatus: deviceStatusSlice.reducer,
+  properties: propertiesSlice.reducer,
+  session: sessionSlice.reducer,
+  theme: themeSlice.reducer,
+  toast: toastSlice.reducer,
+});

@@ -1,0 +1,15 @@
+import type {
+  ListenerEffectAPI,
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { rootReducer } from './rootReducer';
+import type { Services } from './services';
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, Services>;
+export type ListenerApi = ListenerEffectAPI<RootState, AppDispatch, Services>;
