@@ -1,0 +1,36 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useColorScheme } from 'nativewind';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ToastHost } from '@/components/common/ToastHost';
+import { AccessEndedSheet } from '@/components/properties/AccessEndedSheet';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsRestored } from '@/store/session/sessionSlice';
+import { FONT_ASSETS } from '@/theme/fonts';
+import { RootNavigation } from './RootNavigation';
+import { useSessionQueries } from './useSessionQueries';
+
+/** Keeps the splash screen up until the fonts, the theme and the cached session are ready. */
+export function AppContent(): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
+  const isReady = useAppSelector(selectIsRestored) && (areFontsLoaded || fontError !== null);
+  const { colorScheme } = useColorScheme();
+  useSessionQueries();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <View className="flex-1 bg-background">
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <RootNavigation />
+      <AccessEndedSheet />
+      <ToastHost />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SignInScreen } from '@/components/auth/SignInScreen';
+import { HowToPayScreen } from '@/components/finances/HowToPayScreen';
+import { StatementDetailScreen } from '@/components/finances/StatementDetailScreen';
+import { NoPropertiesScreen } from '@/components/properties/NoPropertiesScreen';
+import { PropertyPickerScreen } from '@/components/properties/PropertyPickerScreen';
+import type { NavigationPhase } from './navigationPhase';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<StackParamList>();
+
+/** The first screen that a phase includes is the one that it opens on. */
+export function StackNavigator({ phase }: { phase: NavigationPhase }): ReactElement {
+  const screenOptions: StackNavigationOptions = {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    animation: useReducedMotion() ? 'none' : 'slide_from_right',
+  };
+
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {phase === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {phase === 'noProperties' && <Stack.Screen name="NoProperties" component={NoPropertiesScreen} />}
+      {phase === 'propertyActive' && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="HowToPay" component={HowToPayScreen} />
+          <Stack.Screen name="StatementDetail" component={StatementDetailScreen} />
+        </>
+      )}
+      {phase !== 'signedOut' && <Stack.Screen name="PropertyPicker" component={PropertyPickerScreen} />}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/components/common/Icon';
+import { TabBar, TabLabel } from '@/components/common/TabBar';
+import { FinancesScreen } from '@/components/finances/FinancesScreen';
+import { HomeScreen } from '@/components/home/HomeScreen';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(label: string, icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => <TabLabel label={label} icon={focused ? focusedIcon : icon} isFocused={focused} />,
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions(t('common.tabs.Home'), 'home-outline', 'home')}
+      />
+      <Tab.Screen
+        name="Finances"
+        component={FinancesScreen}
+        options={createTabOptions(t('common.tabs.Finances'), 'wallet-outline', 'wallet')}
+      />
+    </Tab.Navigator>
+  );
+}

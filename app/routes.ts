@@ -1,0 +1,23 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParamList = {
+  Home: undefined;
+  Finances: undefined;
+};
+
+export type StackParamList = {
+  SignIn: undefined;
+  NoProperties: undefined;
+  PropertyPicker: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  HowToPay: undefined;
+  StatementDetail: { statementId: string };
+};
+
+// Types `useNavigation()` in every component.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

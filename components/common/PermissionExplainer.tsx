@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button } from './Button';
+import { MessageState } from './MessageState';
+
+interface PermissionExplainerProps {
+  picture: ReactNode;
+  title: string;
+  message: string;
+  allowLabel: string;
+  /** The phone will not prompt again, so the main action opens its settings. */
+  isBlocked?: boolean;
+  isBusy?: boolean;
+  onAllow: () => void;
+  onSkip: () => void;
+}
+
+/** Says why the app needs a permission before the phone's own prompt appears. */
+export function PermissionExplainer({
+  allowLabel,
+  isBlocked,
+  isBusy,
+  onAllow,
+  onSkip,
+  ...messageProps
+}: PermissionExplainerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MessageState {...messageProps}>
+      {isBlocked ? (
+        <Button
+          label={t('common.permission.openSettings')}
+          icon="settings-outline"
+          onPress={() => void Linking.openSettings()}
+        />
+      ) : (
+        <Button label={allowLabel} isBusy={isBusy} onPress={onAllow} />
+      )}
+      <Button label={t('common.permission.notNow')} variant="plain" onPress={onSkip} />
+    </MessageState>
+  );
+}

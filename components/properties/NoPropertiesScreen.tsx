@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useListPropertiesQuery } from '@/store/api/propertiesApi';
+import { signOut } from '@/store/session/sessionThunks';
+import { toastShown } from '@/store/toastSlice';
+import { Button } from '../common/Button';
+import { EstateIllustration } from '../common/illustrations/EstateIllustration';
+import { MessageState } from '../common/MessageState';
+import { Screen } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
+
+export function NoPropertiesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const propertiesQuery = useListPropertiesQuery();
+
+  async function checkProperties(): Promise<void> {
+    const { data, isError } = await propertiesQuery.refetch();
+    if (isError) dispatch(toastShown({ message: t('properties.none.checkFailed'), tone: 'error' }));
+    else if (data?.items.length === 0) dispatch(toastShown({ message: t('properties.none.stillNone'), tone: 'info' }));
+  }
+
+  return (
+    <Screen>
+      <ScrollContent queries={[propertiesQuery]}>
+        <MessageState
+          picture={<EstateIllustration />}
+          title={t('properties.none.title')}
+          message={t('properties.none.message')}
+        >
+          <Button
+            label={t('properties.none.checkAgain')}
+            isBusy={propertiesQuery.isFetching}
+            onPress={checkProperties}
+          />
+          <Button label={t('auth.signOut')} variant="plain" onPress={() => dispatch(signOut())} />
+        </MessageState>
+      </ScrollContent>
+    </Screen>
+  );
+}
