@@ -1,0 +1,8 @@
+// Runs before `npm run dev`, whose imports would otherwise fail with a stack trace.
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+if (!existsSync(path.join(__dirname, '../server/node_modules'))) {
+  console.error("The server's packages are not installed. Run: npm ci --prefix server");
+  process.exit(1);
+}
