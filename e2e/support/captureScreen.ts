@@ -1,0 +1,42 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
+
+const PHONES = [
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+];
+
+// Safe-area changes and list measurement settle over a few frames, and expose no condition to wait for.
+function waitForFrames(page: Page, frameCount: number) {
+  return page.evaluate(async (count) => {
+    for (let index = 0; index < count; index++) await new Promise(requestAnimationFrame);
+  }, frameCount);
+}
+
+async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 200)}`),
+    );
+}
+
+/** Saves the current screen at both phone sizes in both themes, and checks it with axe in both themes. */
+export async function captureScreen(page: Page, name: string) {
+  const devTools = await page.context().newCDPSession(page);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
+    for (const { viewport, insets } of PHONES) {
+      await page.setViewportSize(viewport);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await waitForFrames(page, 12);
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${viewport.width}.${colorScheme}.png`) });
+    }
+    expect.soft(await findSeriousViolations(page), `axe on ${name}, ${colorScheme}`).toEqual([]);
+  }
+}
