@@ -3,8 +3,7 @@ import { createPhoneServices } from '@/services/device/createPhoneServices';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
-import { followSystemTheme } from './browserTheme';
+import { configureBrowserPreview } from './browserPreview';
 import { FakeBrowserShareSheet } from './stand-ins/FakeBrowserShareSheet';
 import { FakeFileStorage } from './stand-ins/FakeFileStorage';
 import { FakeTokenStorage } from './stand-ins/FakeTokenStorage';
@@ -27,10 +26,6 @@ function createBrowserStandIns(): Partial<DeviceServices> {
 }
 
 const apiUrl = getApiUrl();
-if (isBrowser) {
-  followSystemTheme();
-  // On by default on a phone. Without it, the controls of a hidden tab stay focusable.
-  enableScreens();
-}
+if (isBrowser) configureBrowserPreview();
 
 registerApp({ apiUrl, device: { ...createPhoneServices(apiUrl), ...(isBrowser && createBrowserStandIns()) } });
