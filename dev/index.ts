@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { configureBrowserPreview } from './browserPreview';
 import { FakeBrowserShareSheet } from './stand-ins/FakeBrowserShareSheet';
 import { FakeFileStorage } from './stand-ins/FakeFileStorage';
+import { FakePushGateway } from './stand-ins/FakePushGateway';
 import { FakeTokenStorage } from './stand-ins/FakeTokenStorage';
 
 const isBrowser = Platform.OS === 'web';
@@ -28,4 +29,9 @@ function createBrowserStandIns(): Partial<DeviceServices> {
 const apiUrl = getApiUrl();
 if (isBrowser) configureBrowserPreview();
 
-registerApp({ apiUrl, device: { ...createPhoneServices(apiUrl), ...(isBrowser && createBrowserStandIns()) } });
+const pushGateway = new FakePushGateway('undetermined');
+
+registerApp({
+  apiUrl,
+  device: { ...createPhoneServices(apiUrl), pushGateway, ...(isBrowser && createBrowserStandIns()) },
+});

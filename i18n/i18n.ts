@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { finances } from './en/finances';
 import { home } from './en/home';
 import { properties } from './en/properties';
+import { push } from './en/push';
 
 const english = {
   auth,
@@ -12,6 +13,7 @@ const english = {
   finances,
   home,
   properties,
+  push,
 };
 
 declare module 'i18next' {

@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { reduceApiState } from './api/apiReducer';
 import { deviceStatusSlice } from './deviceStatusSlice';
 import { propertiesSlice } from './properties/propertiesSlice';
+import { pushSlice } from './push/pushSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { themeSlice } from './themeSlice';
 import { toastSlice } from './toastSlice';
@@ -11,6 +12,7 @@ export const rootReducer = combineReducers({
   api: reduceApiState,
   deviceStatus: deviceStatusSlice.reducer,
   properties: propertiesSlice.reducer,
+  push: pushSlice.reducer,
   session: sessionSlice.reducer,
   theme: themeSlice.reducer,
   toast: toastSlice.reducer,

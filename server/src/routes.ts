@@ -1,8 +1,9 @@
 import { authRoutes } from './auth/routes';
+import { deviceRoutes } from './devices/routes';
 import { financeRoutes } from './finances/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
 import { propertyRoutes } from './properties/routes';
 
 /** Every route of the API. The Express app and openapi.json are both built from this list. */
-export const routes: Route[] = [...healthRoutes, ...authRoutes, ...propertyRoutes, ...financeRoutes];
+export const routes: Route[] = [...healthRoutes, ...authRoutes, ...propertyRoutes, ...financeRoutes, ...deviceRoutes];

@@ -1,6 +1,7 @@
 import type { DeviceServices } from './deviceServices';
 import { createDocumentFileStorage } from './fileStorage';
 import { createConnectivityMonitor, createForegroundMonitor } from './monitors';
+import { createNativePushGateway } from './pushGateway';
 import { createSystemShareSheet } from './shareSheet';
 import { createSecureTokenStorage } from './tokenStorage';
 
@@ -9,6 +10,7 @@ export function createPhoneServices(apiUrl: string): DeviceServices {
     connectivity: createConnectivityMonitor(apiUrl),
     fileStorage: createDocumentFileStorage(),
     foreground: createForegroundMonitor(),
+    pushGateway: createNativePushGateway(),
     shareSheet: createSystemShareSheet(),
     tokenStorage: createSecureTokenStorage(),
   };

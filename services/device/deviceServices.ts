@@ -1,5 +1,6 @@
 import type { FileStorage } from './fileStorage';
 import type { Monitor } from './monitors';
+import type { PushGateway } from './pushGateway';
 import type { ShareSheet } from './shareSheet';
 import type { TokenStorage } from './tokenStorage';
 
@@ -8,6 +9,7 @@ export interface DeviceServices {
   connectivity: Monitor;
   fileStorage: FileStorage;
   foreground: Monitor;
+  pushGateway: PushGateway;
   shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { FakeFileStorage } from '@/dev/stand-ins/FakeFileStorage';
+import { FakePushGateway } from '@/dev/stand-ins/FakePushGateway';
 import { FakeTokenStorage } from '@/dev/stand-ins/FakeTokenStorage';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { FakeMonitor } from './FakeMonitor';
@@ -16,6 +17,7 @@ function createFakeDevice() {
     connectivity: new FakeMonitor(),
     fileStorage: new FakeFileStorage(),
     foreground: new FakeMonitor(),
+    pushGateway: new FakePushGateway(),
     shareSheet: new FakeShareSheet(),
     tokenStorage: new FakeTokenStorage(),
   } satisfies DeviceServices;

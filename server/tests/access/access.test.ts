@@ -9,6 +9,7 @@ import { financeCases } from './financeCases';
 const accessCases: AccessCases = {
   getResident: 'no-record-id',
   listProperties: 'no-record-id',
+  saveDevice: 'no-record-id',
   ...financeCases,
 };
 
