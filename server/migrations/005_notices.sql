@@ -2,7 +2,8 @@ CREATE TABLE notices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   estate_id uuid NOT NULL REFERENCES estates,
   title text NOT NULL CHECK (btrim(title) <> ''),
-  body_markdown text NOT NULL,
+  -- Lists carry the body so that notices open offline; the limit keeps a page within the phone's cache.
+  body_markdown text NOT NULL CHECK (char_length(body_markdown) <= 50000),
   pinned boolean NOT NULL DEFAULT false,
   posted_at timestamptz NOT NULL DEFAULT now() CHECK (isfinite(posted_at)),
   expires_at timestamptz CHECK (isfinite(expires_at))

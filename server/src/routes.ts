@@ -3,7 +3,15 @@ import { deviceRoutes } from './devices/routes';
 import { financeRoutes } from './finances/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
+import { noticeRoutes } from './notices/routes';
 import { propertyRoutes } from './properties/routes';
 
 /** Every route of the API. The Express app and openapi.json are both built from this list. */
-export const routes: Route[] = [...healthRoutes, ...authRoutes, ...propertyRoutes, ...financeRoutes, ...deviceRoutes];
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...propertyRoutes,
+  ...financeRoutes,
+  ...noticeRoutes,
+  ...deviceRoutes,
+];

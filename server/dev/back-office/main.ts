@@ -4,10 +4,11 @@ import { runCommand } from '../../src/runCommand';
 import { getDevelopmentDatabaseUrl } from '../databases';
 import type { Command } from './commands/command';
 import { financeCommands } from './commands/financeCommands';
+import { noticeCommands } from './commands/noticeCommands';
 import { residentCommands } from './commands/residentCommands';
 import { connectBackOffice } from './connection';
 
-const commands: Command[] = [...residentCommands, ...financeCommands];
+const commands: Command[] = [...residentCommands, ...financeCommands, ...noticeCommands];
 
 function formatUsage({ name, parameterNames }: Command): string {
   return ['  npm run back-office --', name, ...parameterNames.map((parameterName) => `<${parameterName}>`)].join(' ');

@@ -5,12 +5,14 @@ import { operations } from '../support/openApi';
 import { backOffice, createClient, createSignedInResident } from '../support/testServer';
 import type { AccessCases } from './accessCase';
 import { financeCases } from './financeCases';
+import { noticeCases } from './noticeCases';
 
 const accessCases: AccessCases = {
   getResident: 'no-record-id',
   listProperties: 'no-record-id',
   saveDevice: 'no-record-id',
   ...financeCases,
+  ...noticeCases,
 };
 
 const protectedOperations = operations.filter(({ isProtected }) => isProtected);
