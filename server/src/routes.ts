@@ -4,6 +4,7 @@ import { financeRoutes } from './finances/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
 import { noticeRoutes } from './notices/routes';
+import { privacyRoutes } from './privacy/routes';
 import { propertyRoutes } from './properties/routes';
 
 /** Every route of the API. The Express app and openapi.json are both built from this list. */
@@ -13,5 +14,4 @@ export const routes: Route[] = [
   ...propertyRoutes,
   ...financeRoutes,
   ...noticeRoutes,
-  ...deviceRoutes,
-];
+  ...deviceRoutes, ...privacyRoutes];

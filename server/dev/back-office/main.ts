@@ -5,10 +5,11 @@ import { getDevelopmentDatabaseUrl } from '../databases';
 import type { Command } from './commands/command';
 import { financeCommands } from './commands/financeCommands';
 import { noticeCommands } from './commands/noticeCommands';
+import { privacyCommands } from './commands/privacyCommands';
 import { residentCommands } from './commands/residentCommands';
 import { connectBackOffice } from './connection';
 
-const commands: Command[] = [...residentCommands, ...financeCommands, ...noticeCommands];
+const commands: Command[] = [...residentCommands, ...financeCommands, ...noticeCommands, ...privacyCommands];
 
 function formatUsage({ name, parameterNames }: Command): string {
   return ['  npm run back-office --', name, ...parameterNames.map((parameterName) => `<${parameterName}>`)].join(' ');

@@ -1,8 +1,15 @@
 import { requireRecord } from '../http/problems';
 import { definePublicRoute, defineRoute, type Route } from '../http/route';
 import { verifyCredentials } from './credentials';
+import { changePassword } from './passwordChange';
 import { findResident } from './queries';
-import { credentialsSchema, refreshTokenBodySchema, residentSchema, tokenPairSchema } from './schemas';
+import {
+  credentialsSchema,
+  passwordChangeSchema,
+  refreshTokenBodySchema,
+  residentSchema,
+  tokenPairSchema,
+} from './schemas';
 import { createSession, deleteSession, refreshSession } from './sessions';
 
 export const authRoutes: Route[] = [
@@ -45,5 +52,15 @@ export const authRoutes: Route[] = [
     summary: 'Returns the signed-in resident.',
     result: residentSchema,
     handle: async ({ database, session }) => requireRecord(await findResident(database, session.residentId)),
+  }),
+
+  defineRoute({
+    method: 'post',
+    path: '/me/password',
+    operationId: 'changePassword',
+    summary: "Replaces the password and ends the resident's other sessions.",
+    body: passwordChangeSchema,
+    handle: ({ database, rateLimiters, session, body, request }) =>
+      changePassword({ database, rateLimiters, session }, body, request),
   }),
 ];

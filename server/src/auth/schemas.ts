@@ -6,6 +6,21 @@ export const credentialsSchema = z
   .meta({ id: 'Credentials' });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+const MIN_PASSWORD_LENGTH = 10;
+/** bcrypt ignores every byte after the 72nd. */
+const MAX_PASSWORD_BYTE_COUNT = 72;
+
+export const passwordChangeSchema = z
+  .object({
+    currentPassword: credentialsSchema.shape.password,
+    newPassword: textSchema
+      .refine((password) => [...password].length >= MIN_PASSWORD_LENGTH, 'too_small')
+      .refine((password) => Buffer.byteLength(password) <= MAX_PASSWORD_BYTE_COUNT, 'too_big')
+      .meta({ description: `From ${MIN_PASSWORD_LENGTH} characters to ${MAX_PASSWORD_BYTE_COUNT} bytes of UTF-8.` }),
+  })
+  .meta({ id: 'PasswordChange' });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
 export const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(256) });
 
 export const tokenPairSchema = z

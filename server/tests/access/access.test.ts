@@ -6,6 +6,7 @@ import { backOffice, createClient, createSignedInResident } from '../support/tes
 import type { AccessCases } from './accessCase';
 import { financeCases } from './financeCases';
 import { noticeCases } from './noticeCases';
+import { privacyCases } from './privacyCases';
 
 const accessCases: AccessCases = {
   getResident: 'no-record-id',
@@ -13,6 +14,7 @@ const accessCases: AccessCases = {
   saveDevice: 'no-record-id',
   ...financeCases,
   ...noticeCases,
+  ...privacyCases,
 };
 
 const protectedOperations = operations.filter(({ isProtected }) => isProtected);
