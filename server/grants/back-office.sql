@@ -19,7 +19,8 @@ GRANT SELECT, INSERT, UPDATE, DELETE
 
 -- Issues
 GRANT SELECT, INSERT, UPDATE ON issues TO gatehouse_back_office;
-GRANT SELECT, INSERT ON issue_events, issue_photos TO gatehouse_back_office;
+GRANT SELECT, INSERT ON issue_events TO gatehouse_back_office;
+GRANT SELECT, INSERT, DELETE ON issue_photos TO gatehouse_back_office;
 
 -- Notices
 GRANT SELECT, INSERT, UPDATE, DELETE ON notices TO gatehouse_back_office;

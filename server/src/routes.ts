@@ -3,6 +3,7 @@ import { deviceRoutes } from './devices/routes';
 import { financeRoutes } from './finances/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
+import { issueRoutes } from './issues/routes';
 import { noticeRoutes } from './notices/routes';
 import { privacyRoutes } from './privacy/routes';
 import { propertyRoutes } from './properties/routes';
@@ -13,5 +14,8 @@ export const routes: Route[] = [
   ...authRoutes,
   ...propertyRoutes,
   ...financeRoutes,
+  ...issueRoutes,
   ...noticeRoutes,
-  ...deviceRoutes, ...privacyRoutes];
+  ...deviceRoutes,
+  ...privacyRoutes,
+];

@@ -4,12 +4,19 @@ import { runCommand } from '../../src/runCommand';
 import { getDevelopmentDatabaseUrl } from '../databases';
 import type { Command } from './commands/command';
 import { financeCommands } from './commands/financeCommands';
+import { issueCommands } from './commands/issueCommands';
 import { noticeCommands } from './commands/noticeCommands';
 import { privacyCommands } from './commands/privacyCommands';
 import { residentCommands } from './commands/residentCommands';
 import { connectBackOffice } from './connection';
 
-const commands: Command[] = [...residentCommands, ...financeCommands, ...noticeCommands, ...privacyCommands];
+const commands: Command[] = [
+  ...residentCommands,
+  ...financeCommands,
+  ...issueCommands,
+  ...noticeCommands,
+  ...privacyCommands,
+];
 
 function formatUsage({ name, parameterNames }: Command): string {
   return ['  npm run back-office --', name, ...parameterNames.map((parameterName) => `<${parameterName}>`)].join(' ');

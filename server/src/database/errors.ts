@@ -11,3 +11,7 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof AggregateError) return error.errors.some(isDatabaseUnavailable);
   return error instanceof Error && CONNECTION_FAILURE_PATTERN.test(error.message);
 }
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof DatabaseError && error.constraint === constraintName;
+}

@@ -48,3 +48,13 @@ export function requireVisibleStatement<Statement extends { propertyId: string; 
   const { historyStartDate } = requireOccupancy(holder, statement.propertyId);
   return requireRecord(statement.periodEnd >= historyStartDate ? statement : undefined);
 }
+
+/** Returns the issue if the resident reported it and still occupies its property, or throws not_found. */
+export function requireVisibleIssue<Issue extends { propertyId: string; reporterId: string }>(
+  holder: OccupancyHolder & { residentId: string },
+  candidate: Issue | undefined,
+): Issue {
+  const issue = requireRecord(candidate?.reporterId === holder.residentId ? candidate : undefined);
+  requireOccupancy(holder, issue.propertyId);
+  return issue;
+}

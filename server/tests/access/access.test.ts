@@ -5,6 +5,7 @@ import { operations } from '../support/openApi';
 import { backOffice, createClient, createSignedInResident } from '../support/testServer';
 import type { AccessCases } from './accessCase';
 import { financeCases } from './financeCases';
+import { issueCases } from './issueCases';
 import { noticeCases } from './noticeCases';
 import { privacyCases } from './privacyCases';
 
@@ -13,6 +14,7 @@ const accessCases: AccessCases = {
   listProperties: 'no-record-id',
   saveDevice: 'no-record-id',
   ...financeCases,
+  ...issueCases,
   ...noticeCases,
   ...privacyCases,
 };
