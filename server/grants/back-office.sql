@@ -28,6 +28,7 @@ GRANT SELECT ON notice_reads TO gatehouse_back_office;
 
 -- SOS
 GRANT SELECT, UPDATE ON sos_alerts TO gatehouse_back_office;
+GRANT SELECT ON active_sos_alerts TO gatehouse_back_office;
 
 -- Deletion requests
 GRANT SELECT ON deletion_requests, pending_deletion_requests TO gatehouse_back_office;

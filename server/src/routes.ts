@@ -7,6 +7,7 @@ import { issueRoutes } from './issues/routes';
 import { noticeRoutes } from './notices/routes';
 import { privacyRoutes } from './privacy/routes';
 import { propertyRoutes } from './properties/routes';
+import { sosRoutes } from './sos/routes';
 
 /** Every route of the API. The Express app and openapi.json are both built from this list. */
 export const routes: Route[] = [
@@ -18,4 +19,5 @@ export const routes: Route[] = [
   ...noticeRoutes,
   ...deviceRoutes,
   ...privacyRoutes,
+  ...sosRoutes,
 ];

@@ -8,6 +8,7 @@ import { issueCommands } from './commands/issueCommands';
 import { noticeCommands } from './commands/noticeCommands';
 import { privacyCommands } from './commands/privacyCommands';
 import { residentCommands } from './commands/residentCommands';
+import { sosCommands } from './commands/sosCommands';
 import { connectBackOffice } from './connection';
 
 const commands: Command[] = [
@@ -16,6 +17,7 @@ const commands: Command[] = [
   ...issueCommands,
   ...noticeCommands,
   ...privacyCommands,
+  ...sosCommands,
 ];
 
 function formatUsage({ name, parameterNames }: Command): string {

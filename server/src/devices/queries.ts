@@ -17,7 +17,11 @@ export function saveDevice(database: Database, session: Session, { token, platfo
     if (!lockedSession) throw new ProblemError('invalid_token');
 
     const columns = { resident_id: session.residentId, session_id: session.id, platform, prefs };
-    await transaction.deleteFrom('device_tokens').where('session_id', '=', session.id).where('token', '<>', token).execute();
+    await transaction
+      .deleteFrom('device_tokens')
+      .where('session_id', '=', session.id)
+      .where('token', '<>', token)
+      .execute();
     await transaction
       .insertInto('device_tokens')
       .values({ token, ...columns })

@@ -1,5 +1,6 @@
 import { Logger as WorkerLogger, run, type Runner, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
+import { repeatSosNotification } from '../sos/repeatNotification';
 import { deleteExpiredRows } from './cleanup';
 
 const CONCURRENCY = 4;
@@ -11,6 +12,7 @@ const CRONTAB = ['17 * * * * delete_expired_rows'].join('\n');
 export function createTaskList(context: Context): TaskList {
   return {
     delete_expired_rows: () => deleteExpiredRows(context.database),
+    repeat_sos_notification: (payload) => repeatSosNotification(context.database, payload),
   };
 }
 

@@ -29,6 +29,10 @@ export function selectActiveOccupancies(residentId: Expression<unknown>): RawBui
   )`;
 }
 
+export function hasOccupancy({ occupancies }: OccupancyHolder, propertyId: string): boolean {
+  return occupancies.some((occupancy) => occupancy.propertyId === propertyId);
+}
+
 /** Returns the resident's active occupancy of the property, or throws not_found. */
 export function requireOccupancy({ occupancies }: OccupancyHolder, propertyId: string): Occupancy {
   return requireRecord(occupancies.find((occupancy) => occupancy.propertyId === propertyId));

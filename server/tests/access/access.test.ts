@@ -8,6 +8,7 @@ import { financeCases } from './financeCases';
 import { issueCases } from './issueCases';
 import { noticeCases } from './noticeCases';
 import { privacyCases } from './privacyCases';
+import { sosCases } from './sosCases';
 
 const accessCases: AccessCases = {
   getResident: 'no-record-id',
@@ -17,6 +18,7 @@ const accessCases: AccessCases = {
   ...issueCases,
   ...noticeCases,
   ...privacyCases,
+  ...sosCases,
 };
 
 const protectedOperations = operations.filter(({ isProtected }) => isProtected);

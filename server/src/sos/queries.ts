@@ -1,0 +1,139 @@
+import { sql, type RawBuilder, type UpdateObject } from 'kysely';
+import { runResidentTransaction, type Database } from '../database/connection';
+import type { DB } from '../database/schema.generated';
+import type { SosAlert, SosLocation, SosRequest } from './schemas';
+
+const ALERT_COLUMNS = [
+  'id',
+  'client_id as clientId',
+  'property_id as propertyId',
+  'status',
+  'lat',
+  'lng',
+  'accuracy_m as accuracyM',
+  'located_at as locatedAt',
+  'created_at as createdAt',
+  'triggered_at as triggeredAt',
+  'sent_at as sentAt',
+  'acknowledged_at as acknowledgedAt',
+  'closed_at as closedAt',
+] as const;
+
+// Literals, so that it matches the predicate of sos_alerts_one_active_key.
+const IS_ACTIVE = sql<boolean>`status IN ('sent', 'acknowledged')`;
+
+interface LocationColumns {
+  lat: number | null;
+  lng: number | null;
+  accuracy_m: number | null;
+  located_at: RawBuilder<string> | null;
+}
+
+/** The phone's clock may run ahead. `least` ignores NULL, so an absent timestamp becomes now(). */
+function clampToNow(timestamp: string | undefined): RawBuilder<string> {
+  return sql`least(${timestamp ?? null}::timestamptz, now())`;
+}
+
+function getLocationColumns({ lat, lng, accuracyM, locatedAt }: SosLocation): LocationColumns {
+  if (lat === undefined || lng === undefined) return { lat: null, lng: null, accuracy_m: null, located_at: null };
+  return { lat, lng, accuracy_m: accuracyM ?? null, located_at: clampToNow(locatedAt) };
+}
+
+export function findLatestAlert(database: Database, residentId: string): Promise<SosAlert | undefined> {
+  return database
+    .selectFrom('sos_alerts')
+    .select(ALERT_COLUMNS)
+    .where('resident_id', '=', residentId)
+    .orderBy('created_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** `id` is the alert's id, or the clientId of its latest request. */
+export function findAlert(database: Database, residentId: string, id: string): Promise<SosAlert | undefined> {
+  return database
+    .selectFrom('sos_alerts')
+    .select(ALERT_COLUMNS)
+    .where('resident_id', '=', residentId)
+    .where((where) => where.or([where('id', '=', id), where('client_id', '=', id)]))
+    .executeTakeFirst();
+}
+
+function findRequestedAlert(database: Database, residentId: string, clientId: string): Promise<SosAlert | undefined> {
+  const alertId = database
+    .selectFrom('sos_requests')
+    .select('alert_id')
+    .where('resident_id', '=', residentId)
+    .where('client_id', '=', clientId);
+  return database.selectFrom('sos_alerts').select(ALERT_COLUMNS).where('id', '=', alertId).executeTakeFirst();
+}
+
+function upsertActiveAlert(database: Database, residentId: string, request: SosRequest): Promise<SosAlert> {
+  const requestColumns = {
+    client_id: request.clientId,
+    property_id: request.propertyId,
+    triggered_at: clampToNow(request.triggeredAt),
+    ...getLocationColumns(request),
+  };
+  return database
+    .insertInto('sos_alerts')
+    .values({ resident_id: residentId, ...requestColumns })
+    .onConflict((conflict) =>
+      conflict
+        .column('resident_id')
+        .where(IS_ACTIVE)
+        .doUpdateSet({ ...requestColumns, status: 'sent', sent_at: sql`now()`, acknowledged_at: null }),
+    )
+    .returning(ALERT_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+/** Creates an alert, or raises the active one again. A repeated clientId changes nothing. */
+export function raiseAlert(
+  database: Database,
+  residentId: string,
+  request: SosRequest,
+): Promise<{ alert: SosAlert; isCreated: boolean }> {
+  return runResidentTransaction(database, async (transaction) => {
+    // Serialises one resident's requests. Unlike a row lock, it cannot wait for a back-office transaction.
+    await sql`SELECT pg_advisory_xact_lock(hashtext('sos'), hashtext(${residentId}))`.execute(transaction);
+    const requestedAlert = await findRequestedAlert(transaction, residentId, request.clientId);
+    if (requestedAlert) return { alert: requestedAlert, isCreated: false };
+
+    const alert = await upsertActiveAlert(transaction, residentId, request);
+    await transaction
+      .insertInto('sos_requests')
+      .values({ resident_id: residentId, client_id: request.clientId, alert_id: alert.id })
+      .execute();
+    return { alert, isCreated: alert.sentAt === alert.createdAt };
+  });
+}
+
+/** Changes nothing if the alert has closed, or has been raised again since it was read. */
+async function updateActiveAlert(
+  database: Database,
+  alert: SosAlert,
+  columns: UpdateObject<DB, 'sos_alerts'>,
+): Promise<SosAlert> {
+  const updatedAlert = await runResidentTransaction(database, (transaction) =>
+    transaction
+      .updateTable('sos_alerts')
+      .set(columns)
+      .where('id', '=', alert.id)
+      .where('client_id', '=', alert.clientId)
+      .where(IS_ACTIVE)
+      .returning(ALERT_COLUMNS)
+      .executeTakeFirst(),
+  );
+  return updatedAlert ?? alert;
+}
+
+export function cancelAlert(database: Database, alert: SosAlert): Promise<SosAlert> {
+  return updateActiveAlert(database, alert, { status: 'cancelled' });
+}
+
+/** Invalid coordinates leave the stored location alone. */
+export async function setAlertLocation(database: Database, alert: SosAlert, location: SosLocation): Promise<SosAlert> {
+  const columns = getLocationColumns(location);
+  return columns.lat === null ? alert : updateActiveAlert(database, alert, columns);
+}
