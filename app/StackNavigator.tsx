@@ -4,8 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { HowToPayScreen } from '@/components/finances/HowToPayScreen';
 import { StatementDetailScreen } from '@/components/finances/StatementDetailScreen';
+import { DataDeletedScreen } from '@/components/privacy/DataDeletedScreen';
+import { DataDeletionScreen } from '@/components/privacy/DataDeletionScreen';
 import { NoPropertiesScreen } from '@/components/properties/NoPropertiesScreen';
 import { PropertyPickerScreen } from '@/components/properties/PropertyPickerScreen';
+import { ChangePasswordScreen } from '@/components/settings/ChangePasswordScreen';
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import type { NavigationPhase } from './navigationPhase';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -23,15 +27,23 @@ export function StackNavigator({ phase }: { phase: NavigationPhase }): ReactElem
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       {phase === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {phase === 'accountDeleted' && <Stack.Screen name="DataDeleted" component={DataDeletedScreen} />}
       {phase === 'noProperties' && <Stack.Screen name="NoProperties" component={NoPropertiesScreen} />}
       {phase === 'propertyActive' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="HowToPay" component={HowToPayScreen} />
           <Stack.Screen name="StatementDetail" component={StatementDetailScreen} />
         </>
       )}
-      {phase !== 'signedOut' && <Stack.Screen name="PropertyPicker" component={PropertyPickerScreen} />}
+      {phase !== 'signedOut' && phase !== 'accountDeleted' && (
+        <>
+          <Stack.Screen name="PropertyPicker" component={PropertyPickerScreen} />
+          <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

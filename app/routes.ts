@@ -7,6 +7,10 @@ export type TabParamList = {
 
 export type StackParamList = {
   SignIn: undefined;
+  DataDeleted: undefined;
+  DataDeletion: undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
   NoProperties: undefined;
   PropertyPicker: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

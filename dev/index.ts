@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { configureBrowserPreview } from './browserPreview';
 import { FakeBrowserShareSheet } from './stand-ins/FakeBrowserShareSheet';
 import { FakeFileStorage } from './stand-ins/FakeFileStorage';
+import { FakeImageCache } from './stand-ins/FakeImageCache';
 import { FakePushGateway } from './stand-ins/FakePushGateway';
 import { FakeTokenStorage } from './stand-ins/FakeTokenStorage';
 
@@ -21,6 +22,7 @@ function getApiUrl(): string {
 function createBrowserStandIns(): Partial<DeviceServices> {
   return {
     fileStorage: new FakeFileStorage(),
+    imageCache: new FakeImageCache(),
     shareSheet: new FakeBrowserShareSheet(),
     tokenStorage: new FakeTokenStorage(),
   };

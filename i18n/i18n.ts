@@ -4,15 +4,19 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { finances } from './en/finances';
 import { home } from './en/home';
+import { privacy } from './en/privacy';
 import { properties } from './en/properties';
 import { push } from './en/push';
+import { settings } from './en/settings';
 
 const english = {
   auth,
   common,
   finances,
   home,
+  privacy,
   properties,
+  settings,
   push,
 };
 

@@ -9,6 +9,7 @@ import { getFirstName } from '@/utils/names';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { Avatar } from '../settings/Avatar';
 
 /** By the phone's clock, since the greeting is for wherever the resident is. */
 function getPartOfDay(): 'morning' | 'afternoon' | 'evening' {
@@ -40,6 +41,9 @@ export function HomeHeader(): ReactElement {
           </Text>
           <Icon name="chevron-down" size={18} />
         </View>
+      </Touchable>
+      <Touchable aria-label={t('settings.title')} onPress={() => navigation.navigate('Settings')}>
+        <Avatar fullName={resident?.fullName} />
       </Touchable>
     </View>
   );

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useListPropertiesQuery } from '@/store/api/propertiesApi';
-import { signOut } from '@/store/session/sessionThunks';
 import { toastShown } from '@/store/toastSlice';
 import { Button } from '../common/Button';
 import { EstateIllustration } from '../common/illustrations/EstateIllustration';
 import { MessageState } from '../common/MessageState';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
+import { YourDataCard } from '../privacy/YourDataCard';
+import { SignOutButton } from '../settings/SignOutButton';
 
 export function NoPropertiesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +35,8 @@ export function NoPropertiesScreen(): ReactElement {
             isBusy={propertiesQuery.isFetching}
             onPress={checkProperties}
           />
-          <Button label={t('auth.signOut')} variant="plain" onPress={() => dispatch(signOut())} />
+          <YourDataCard />
+          <SignOutButton />
         </MessageState>
       </ScrollContent>
     </Screen>

@@ -9,4 +9,5 @@ export class FakeTokenStorage implements TokenStorage {
   load = this.storedTokens.load;
   save = this.storedTokens.save;
   clear = this.storedTokens.remove;
+  pendingLogouts = createStoredValue<string[]>('fake-keychain-pending-logouts');
 }

@@ -20,8 +20,7 @@ export interface ApiClient {
   /** Loads the stored tokens, and resolves to whether there were any. */
   restoreTokens: () => Promise<boolean>;
   saveTokens: (tokens: TokenPair) => Promise<void>;
-  /** Resolves to the tokens that it removed. */
-  clearTokens: () => Promise<TokenPair | undefined>;
+  clearTokens: () => Promise<void>;
 }
 
 interface ApiClientOptions {
@@ -113,10 +112,8 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionEnd }: ApiClie
       currentSession = { tokens };
     },
     clearTokens: async () => {
-      const tokens = currentSession?.tokens;
       currentSession = undefined;
       await tokenStorage.clear();
-      return tokens;
     },
   };
 }

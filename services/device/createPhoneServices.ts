@@ -1,5 +1,6 @@
 import type { DeviceServices } from './deviceServices';
 import { createDocumentFileStorage } from './fileStorage';
+import { createPhoneImageCache } from './imageCache';
 import { createConnectivityMonitor, createForegroundMonitor } from './monitors';
 import { createNativePushGateway } from './pushGateway';
 import { createSystemShareSheet } from './shareSheet';
@@ -10,6 +11,7 @@ export function createPhoneServices(apiUrl: string): DeviceServices {
     connectivity: createConnectivityMonitor(apiUrl),
     fileStorage: createDocumentFileStorage(),
     foreground: createForegroundMonitor(),
+    imageCache: createPhoneImageCache(),
     pushGateway: createNativePushGateway(),
     shareSheet: createSystemShareSheet(),
     tokenStorage: createSecureTokenStorage(),

@@ -1,4 +1,5 @@
 import type { FileStorage } from './fileStorage';
+import type { ImageCache } from './imageCache';
 import type { Monitor } from './monitors';
 import type { PushGateway } from './pushGateway';
 import type { ShareSheet } from './shareSheet';
@@ -9,6 +10,7 @@ export interface DeviceServices {
   connectivity: Monitor;
   fileStorage: FileStorage;
   foreground: Monitor;
+  imageCache: ImageCache;
   pushGateway: PushGateway;
   shareSheet: ShareSheet;
   tokenStorage: TokenStorage;

@@ -1,11 +1,10 @@
 import { t } from '@/i18n/i18n';
-import { ApiError, getApiFailure } from '@/services/api/apiFailure';
+import { getApiFailure } from '@/services/api/apiFailure';
 import type { Schemas } from '@/services/api/types';
-import { downloadFile } from '@/services/files/downloadFile';
 import { getPropertyPath } from '@/services/storage/residentStorage';
 import { formatPeriod } from '@/utils/dates';
 import { createFileName } from '@/utils/fileNames';
-import { selectIsOnline } from '../deviceStatusSlice';
+import { downloadResidentFile } from '../session/downloadResidentFile';
 import { requireResidentId } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
 
@@ -17,8 +16,7 @@ interface StatementPdfRequest {
 
 /** Downloads the PDF, since staff may have corrected it, and falls back to the stored copy if the server is unreachable. */
 export function shareStatementPdf({ statement, unitLabel, onProgress }: StatementPdfRequest): AppThunk {
-  return async (_dispatch, getState, services) => {
-    const { fileStorage, shareSheet } = services;
+  return async (dispatch, getState, { fileStorage, shareSheet }) => {
     const fileName = createFileName(
       t('finances.pdf.fileName', { period: formatPeriod(statement), unit: unitLabel }),
       'pdf',
@@ -26,8 +24,9 @@ export function shareStatementPdf({ statement, unitLabel, onProgress }: Statemen
     const path = getPropertyPath(requireResidentId(getState()), statement.propertyId, statement.id, fileName);
 
     try {
-      if (!selectIsOnline(getState())) throw new ApiError({ code: 'network_failure' });
-      await downloadFile(services, { url: `/statements/${statement.id}/pdf`, path, signature: '%PDF-', onProgress });
+      await dispatch(
+        downloadResidentFile({ url: `/statements/${statement.id}/pdf`, path, signature: '%PDF-', onProgress }),
+      );
     } catch (error) {
       const isUnreachable = ['network_failure', 'service_unavailable'].includes(getApiFailure(error).code);
       if (!isUnreachable || !fileStorage.hasFile(path)) throw error;

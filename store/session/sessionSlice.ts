@@ -25,6 +25,12 @@ export const sessionSlice = createSlice({
       isRestored: true,
       endReason: action.payload,
     }),
+    deletionNoticeRestored: (state) => {
+      state.endReason = 'accountDeleted';
+    },
+    deletionAcknowledged: (state) => {
+      state.endReason = undefined;
+    },
   },
   selectors: {
     selectIsRestored: (state) => state.isRestored,
@@ -33,7 +39,8 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { launchCompleted, sessionStarted, sessionEnded } = sessionSlice.actions;
+export const { launchCompleted, sessionStarted, sessionEnded, deletionNoticeRestored, deletionAcknowledged } =
+  sessionSlice.actions;
 export const { selectIsRestored, selectResidentId, selectSessionEndReason } = sessionSlice.selectors;
 
 /** For code that runs only while a resident is signed in. */

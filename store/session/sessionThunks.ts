@@ -1,15 +1,21 @@
 import type { Schemas } from '@/services/api/types';
-import { clearResidentStorage } from '@/services/storage/residentStorage';
-import { createStoredValue } from '@/services/storage/storedValues';
 import { api } from '../api/api';
 import { responsesRestored } from '../api/apiReducer';
 import { propertiesApi } from '../api/propertiesApi';
 import { residentApi } from '../api/residentApi';
 import { forgetSelectedProperty, restoreSelectedProperty } from '../properties/propertyThunks';
 import type { AppThunk } from '../types';
-import { selectResidentId, sessionEnded, sessionStarted, type SessionEndReason } from './sessionSlice';
-
-const storedSession = createStoredValue<{ residentId: string }>('session');
+import { sendPendingLogouts } from './pendingLogouts';
+import { finishPendingWipes, wipeResident } from './residentWipe';
+import {
+  deletionAcknowledged,
+  deletionNoticeRestored,
+  selectResidentId,
+  sessionEnded,
+  sessionStarted,
+  type SessionEndReason,
+} from './sessionSlice';
+import { getPendingWipe, storedDeletionNotice, storedSession } from './storedSession';
 
 function startSession(residentId: string): AppThunk {
   return async (dispatch, _getState, { responseCache }) => {
@@ -25,6 +31,9 @@ function startSession(residentId: string): AppThunk {
 /** Resumes the stored session from the phone alone, with no request. */
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
+    await dispatch(finishPendingWipes());
+    if (await storedDeletionNotice.load()) dispatch(deletionNoticeRestored());
+
     const [session, hasTokens] = await Promise.all([storedSession.load(), apiClient.restoreTokens()]);
     if (session && hasTokens) await dispatch(startSession(session.residentId));
     // The iOS keychain survives a reinstall, so tokens without a stored session are a previous installation's.
@@ -43,6 +52,8 @@ export function signIn(credentials: Schemas['Credentials']): AppThunk {
       apiClient.request<Schemas['PropertyList']>({ url: '/properties' }),
     ]);
 
+    // A wipe that is still pending from this resident's last sign-out must not take the new session's data.
+    await getPendingWipe(resident.id).remove();
     await Promise.all([storedSession.save({ residentId: resident.id }), forgetSelectedProperty(resident.id)]);
     await dispatch(startSession(resident.id));
     void dispatch(residentApi.util.upsertQueryData('getResident', undefined, resident));
@@ -52,20 +63,34 @@ export function signIn(credentials: Schemas['Credentials']): AppThunk {
 
 /** An expired session keeps the resident's cache and outbox on the phone. Any other end removes them. */
 export function endSession(reason: SessionEndReason): AppThunk {
-  return async (dispatch, getState, { apiClient, fileStorage }) => {
+  return async (dispatch, getState, { apiClient }) => {
     const residentId = selectResidentId(getState());
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
 
-    await Promise.all([apiClient.clearTokens(), storedSession.remove()]);
-    if (residentId && reason !== 'expired') await clearResidentStorage(residentId, fileStorage);
+    if (residentId && reason !== 'expired') await dispatch(wipeResident(residentId, reason));
+    else await Promise.all([apiClient.clearTokens(), storedSession.remove()]);
   };
 }
 
+/** Needs no connection: the server's part is queued. */
 export function signOut(): AppThunk {
-  return async (dispatch, _getState, { apiClient }) => {
-    const data = { refreshToken: (await apiClient.clearTokens())?.refreshToken };
+  return async (dispatch, getState) => {
+    // A second call during the wipe would clear the tokens before the first has queued their logout.
+    if (!selectResidentId(getState())) return;
     await dispatch(endSession('signedOut'));
-    await Promise.allSettled([apiClient.requestPublic({ method: 'post', url: '/auth/logout', data })]);
+    await dispatch(sendPendingLogouts());
   };
+}
+
+export function acknowledgeDeletion(): AppThunk {
+  return (dispatch) => {
+    dispatch(deletionAcknowledged());
+    return storedDeletionNotice.remove();
+  };
+}
+
+/** Not an RTK Query mutation, whose actions would carry both passwords through the store. Rejects with an ApiError. */
+export function changePassword(data: Schemas['PasswordChange']): AppThunk {
+  return (_dispatch, _getState, { apiClient }) => apiClient.request({ method: 'post', url: '/me/password', data });
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { FakeFileStorage } from '@/dev/stand-ins/FakeFileStorage';
+import { FakeImageCache } from '@/dev/stand-ins/FakeImageCache';
 import { FakePushGateway } from '@/dev/stand-ins/FakePushGateway';
 import { FakeTokenStorage } from '@/dev/stand-ins/FakeTokenStorage';
 import type { DeviceServices } from '@/services/device/deviceServices';
@@ -17,6 +18,7 @@ function createFakeDevice() {
     connectivity: new FakeMonitor(),
     fileStorage: new FakeFileStorage(),
     foreground: new FakeMonitor(),
+    imageCache: new FakeImageCache(),
     pushGateway: new FakePushGateway(),
     shareSheet: new FakeShareSheet(),
     tokenStorage: new FakeTokenStorage(),
