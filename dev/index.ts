@@ -4,8 +4,8 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { configureBrowserPreview } from './browserPreview';
+import { FakeBrowserFileStorage } from './stand-ins/FakeBrowserFileStorage';
 import { FakeBrowserShareSheet } from './stand-ins/FakeBrowserShareSheet';
-import { FakeFileStorage } from './stand-ins/FakeFileStorage';
 import { FakeImageCache } from './stand-ins/FakeImageCache';
 import { FakePushGateway } from './stand-ins/FakePushGateway';
 import { FakeTokenStorage } from './stand-ins/FakeTokenStorage';
@@ -19,9 +19,11 @@ function getApiUrl(): string {
   return `http://${hostname}:${testPort ?? process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
-function createBrowserStandIns(): Partial<DeviceServices> {
+async function createBrowserStandIns(): Promise<Partial<DeviceServices>> {
+  const fileStorage = new FakeBrowserFileStorage();
+  await fileStorage.open();
   return {
-    fileStorage: new FakeFileStorage(),
+    fileStorage,
     imageCache: new FakeImageCache(),
     shareSheet: new FakeBrowserShareSheet(),
     tokenStorage: new FakeTokenStorage(),
@@ -32,8 +34,9 @@ const apiUrl = getApiUrl();
 if (isBrowser) configureBrowserPreview();
 
 const pushGateway = new FakePushGateway('undetermined');
+const device: DeviceServices = { ...createPhoneServices(apiUrl), pushGateway };
 
-registerApp({
-  apiUrl,
-  device: { ...createPhoneServices(apiUrl), pushGateway, ...(isBrowser && createBrowserStandIns()) },
-});
+// A phone needs the root component registered synchronously.
+if (isBrowser)
+  void createBrowserStandIns().then((standIns) => registerApp({ apiUrl, device: { ...device, ...standIns } }));
+else registerApp({ apiUrl, device });

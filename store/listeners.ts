@@ -1,12 +1,16 @@
 import { startCachePersistence } from './api/cachePersistence';
 import { startStatementPrefetch } from './finances/statementPrefetch';
+import { startIssuePrefetch } from './issues/issuePrefetch';
+import { startOutbox } from './outbox/outboxSender';
 import { startPropertyListeners } from './properties/propertyListeners';
 import { startLogoutRetries } from './session/pendingLogouts';
 import type { StartListening } from './types';
 
 export function startListeners(startListening: StartListening): void {
   startCachePersistence(startListening);
+  startIssuePrefetch(startListening);
   startLogoutRetries(startListening);
+  startOutbox(startListening);
   startPropertyListeners(startListening);
   startStatementPrefetch(startListening);
 }

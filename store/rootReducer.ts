@@ -1,6 +1,8 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { reduceApiState } from './api/apiReducer';
 import { deviceStatusSlice } from './deviceStatusSlice';
+import { draftsSlice } from './outbox/draftsSlice';
+import { outboxSlice } from './outbox/outboxSlice';
 import { propertiesSlice } from './properties/propertiesSlice';
 import { pushSlice } from './push/pushSlice';
 import { sessionSlice } from './session/sessionSlice';
@@ -11,6 +13,8 @@ import { toastSlice } from './toastSlice';
 export const rootReducer = combineReducers({
   api: reduceApiState,
   deviceStatus: deviceStatusSlice.reducer,
+  drafts: draftsSlice.reducer,
+  outbox: outboxSlice.reducer,
   properties: propertiesSlice.reducer,
   push: pushSlice.reducer,
   session: sessionSlice.reducer,

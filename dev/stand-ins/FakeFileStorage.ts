@@ -1,6 +1,6 @@
-import type { DownloadRequest, FileStorage } from '@/services/device/fileStorage';
+import type { DownloadRequest, FileStorage, FormPart } from '@/services/device/fileStorage';
 
-/** Keeps files in memory. */
+/** Keeps files in memory. A temporary file is an object URL or a data URL. */
 export class FakeFileStorage implements FileStorage {
   readonly files = new Map<string, Blob>();
 
@@ -8,6 +8,10 @@ export class FakeFileStorage implements FileStorage {
     const file = this.files.get(path);
     if (!file) throw new Error(`No file exists at path "${path}"`);
     return file;
+  }
+
+  protected async writeFile(path: string, file: Blob): Promise<void> {
+    this.files.set(path, file);
   }
 
   getUri(path: string): string {
@@ -22,7 +26,7 @@ export class FakeFileStorage implements FileStorage {
     const response = await fetch(url, { headers, signal });
     if (!response.ok) throw new Error(`Download of ${url} failed with status ${response.status}`);
     const file = await response.blob();
-    this.files.set(path, file);
+    await this.writeFile(path, file);
     onProgress({ bytesWritten: file.size, totalBytes: file.size });
   }
 
@@ -31,8 +35,20 @@ export class FakeFileStorage implements FileStorage {
   }
 
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
-    this.files.set(destinationPath, this.getFile(sourcePath));
-    this.files.delete(sourcePath);
+    await this.writeFile(destinationPath, this.getFile(sourcePath));
+    await this.deleteFile(sourcePath);
+  }
+
+  async importFile(temporaryUri: string, path: string): Promise<void> {
+    await this.writeFile(path, await (await fetch(temporaryUri)).blob());
+  }
+
+  async deleteTemporaryFile(temporaryUri: string): Promise<void> {
+    URL.revokeObjectURL(temporaryUri);
+  }
+
+  appendFormPart(formData: FormData, { fieldName, path, fileName }: FormPart): void {
+    formData.append(fieldName, this.getFile(path), fileName);
   }
 
   async deleteFile(path: string): Promise<void> {
@@ -41,7 +57,7 @@ export class FakeFileStorage implements FileStorage {
 
   async deleteDirectory(path: string): Promise<void> {
     for (const filePath of this.files.keys()) {
-      if (filePath.startsWith(`${path}/`)) this.files.delete(filePath);
+      if (filePath.startsWith(`${path}/`)) await this.deleteFile(filePath);
     }
   }
 }

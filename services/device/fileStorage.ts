@@ -1,5 +1,12 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+// React Native's own overload, which TypeScript's DOM library lacks.
+declare global {
+  interface FormData {
+    append(name: string, file: { uri: string; name: string; type: string }): void;
+  }
+}
+
 export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
@@ -7,6 +14,13 @@ export interface DownloadRequest {
   signal: AbortSignal;
   /** `totalBytes` is not positive when the server streams without a length. */
   onProgress: (progress: { bytesWritten: number; totalBytes: number }) => void;
+}
+
+export interface FormPart {
+  fieldName: string;
+  path: string;
+  fileName: string;
+  mimeType: string;
 }
 
 /** Paths are relative to the document directory, whose absolute location changes when iOS updates the app. */
@@ -18,6 +32,11 @@ export interface FileStorage {
   readFirstBytes: (path: string, byteCount: number) => Promise<Uint8Array>;
   /** Replaces the destination if it exists. */
   moveFile: (sourcePath: string, destinationPath: string) => Promise<void>;
+  /** Copies a temporary file, such as the camera's output, out of the cache directory, which the system may clear. */
+  importFile: (temporaryUri: string, path: string) => Promise<void>;
+  /** Never rejects. */
+  deleteTemporaryFile: (temporaryUri: string) => Promise<void>;
+  appendFormPart: (formData: FormData, part: FormPart) => void;
   deleteFile: (path: string) => Promise<void>;
   deleteDirectory: (path: string) => Promise<void>;
 }
@@ -53,6 +72,17 @@ export function createDocumentFileStorage(): FileStorage {
     },
     moveFile: (sourcePath, destinationPath) =>
       getFile(sourcePath).move(prepareFile(destinationPath), { overwrite: true }),
+    importFile: async (temporaryUri, path) => new File(temporaryUri).copy(prepareFile(path)),
+    deleteTemporaryFile: async (temporaryUri) => {
+      try {
+        deleteIfPresent(new File(temporaryUri));
+      } catch {
+        // The file stays in the cache directory until the system clears it.
+      }
+    },
+    // React Native's XMLHttpRequest streams a part of this shape from the file.
+    appendFormPart: (formData, { fieldName, path, fileName, mimeType }) =>
+      formData.append(fieldName, { uri: getFile(path).uri, name: fileName, type: mimeType }),
     deleteFile: async (path) => deleteIfPresent(getFile(path)),
     deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, ...path.split('/'))),
   };

@@ -7,6 +7,8 @@ import { FakePushGateway } from '@/dev/stand-ins/FakePushGateway';
 import { FakeTokenStorage } from '@/dev/stand-ins/FakeTokenStorage';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { FakeMonitor } from './FakeMonitor';
+import { FakePermission } from './FakePermission';
+import { FakePhotoServices } from './FakePhotoServices';
 import { FakeShareSheet } from './FakeShareSheet';
 import { NetworkProxy } from './NetworkProxy';
 
@@ -14,11 +16,15 @@ const openNetworks: NetworkProxy[] = [];
 afterEach(() => openNetworks.splice(0).forEach((network) => network.close()));
 
 function createFakeDevice() {
+  const photoServices = new FakePhotoServices();
   return {
+    cameraPermission: new FakePermission(),
     connectivity: new FakeMonitor(),
     fileStorage: new FakeFileStorage(),
     foreground: new FakeMonitor(),
     imageCache: new FakeImageCache(),
+    photoCompressor: photoServices,
+    photoLibrary: photoServices,
     pushGateway: new FakePushGateway(),
     shareSheet: new FakeShareSheet(),
     tokenStorage: new FakeTokenStorage(),

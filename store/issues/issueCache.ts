@@ -1,0 +1,48 @@
+// Each acknowledgement goes into the response cache, so that nothing vanishes from a screen when its outbox item is
+// removed, even if the connection drops before the next refetch.
+import type { Schemas } from '@/services/api/types';
+import { issuesApi } from '../api/issuesApi';
+import type { AppThunk } from '../types';
+
+const { updateQueryData, upsertQueryEntries } = issuesApi.util;
+
+function hasRecord(records: { id: string }[], { id }: { id: string }): boolean {
+  return records.some((record) => record.id === id);
+}
+
+export function cacheIssue(issue: Schemas['IssueDetail']): AppThunk<void> {
+  return (dispatch) => void dispatch(upsertQueryEntries([{ endpointName: 'getIssue', arg: issue.id, value: issue }]));
+}
+
+export function cacheNewIssue(issue: Schemas['IssueDetail']): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(cacheIssue(issue));
+    dispatch(
+      updateQueryData('listIssues', { propertyId: issue.propertyId, state: 'open' }, ({ pages: [firstPage] }) => {
+        if (!firstPage || hasRecord(firstPage.items, issue)) return;
+        firstPage.items.unshift(issue);
+        firstPage.openCount += 1;
+      }),
+    );
+  };
+}
+
+export function cachePhoto(photo: Schemas['IssuePhoto']): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(
+      updateQueryData('getIssue', photo.issueId, (issue) => {
+        if (!hasRecord(issue.photos, photo)) issue.photoCount = issue.photos.push(photo);
+      }),
+    );
+  };
+}
+
+export function cacheComment(comment: Schemas['IssueEvent']): AppThunk<void> {
+  return (dispatch) => {
+    dispatch(
+      updateQueryData('getIssue', comment.issueId, ({ events }) => {
+        if (!hasRecord(events, comment)) events.push(comment);
+      }),
+    );
+  };
+}
