@@ -6,6 +6,7 @@ import { outboxSlice } from './outbox/outboxSlice';
 import { propertiesSlice } from './properties/propertiesSlice';
 import { pushSlice } from './push/pushSlice';
 import { sessionSlice } from './session/sessionSlice';
+import { sosSlice } from './sos/sosSlice';
 import { themeSlice } from './themeSlice';
 import { toastSlice } from './toastSlice';
 
@@ -18,6 +19,7 @@ export const rootReducer = combineReducers({
   properties: propertiesSlice.reducer,
   push: pushSlice.reducer,
   session: sessionSlice.reducer,
+  sos: sosSlice.reducer,
   theme: themeSlice.reducer,
   toast: toastSlice.reducer,
 });
