@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { createRateLimiters, type RateLimiters } from './auth/rateLimits';
 import type { Config } from './config';
 import { createDatabase, createPool, type Database } from './database/connection';
+import { EventHub } from './live-updates/EventHub';
 
 /** What every route handler depends on. One instance per server process. */
 export interface Context {
@@ -9,13 +10,21 @@ export interface Context {
   logger: Logger;
   database: Database;
   rateLimiters: RateLimiters;
+  eventHub: EventHub;
 }
 
 export function createContext(config: Config, logger: Logger): Context {
   const pool = createPool(config.DATABASE_URL, logger);
-  return { config, logger, database: createDatabase(pool), rateLimiters: createRateLimiters(pool) };
+  return {
+    config,
+    logger,
+    database: createDatabase(pool),
+    rateLimiters: createRateLimiters(pool),
+    eventHub: new EventHub(config.DATABASE_URL, logger),
+  };
 }
 
 export async function closeContext(context: Context): Promise<void> {
+  await context.eventHub.close();
   await context.database.destroy();
 }

@@ -4,6 +4,7 @@ import { financeRoutes } from './finances/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
 import { issueRoutes } from './issues/routes';
+import { liveUpdateRoutes } from './live-updates/routes';
 import { noticeRoutes } from './notices/routes';
 import { privacyRoutes } from './privacy/routes';
 import { propertyRoutes } from './properties/routes';
@@ -17,6 +18,7 @@ export const routes: Route[] = [
   ...financeRoutes,
   ...issueRoutes,
   ...noticeRoutes,
+  ...liveUpdateRoutes,
   ...deviceRoutes,
   ...privacyRoutes,
   ...sosRoutes,

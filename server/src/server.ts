@@ -34,6 +34,6 @@ export async function runServer({ config, wrapApp = (app) => app }: ServerOption
   logger.info({ host: config.HOST, port: config.PORT }, 'listening');
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  await Promise.all([promisify(server.close.bind(server))(), worker.stop()]);
+  await Promise.all([promisify(server.close.bind(server))(), context.eventHub.close(), worker.stop()]);
   await closeContext(context);
 }

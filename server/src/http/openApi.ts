@@ -2,9 +2,11 @@ import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteaso
 import { problemSchema } from './problems';
 import { JSON_BODY_FORMAT, type Route, type RouteSpec } from './route';
 
-function describeSuccess({ result, responseContentType, isIdempotentCreate }: RouteSpec): RouteConfig['responses'] {
+function describeSuccess(spec: RouteSpec): RouteConfig['responses'] {
+  const { result, responseContentType, streamMessage, isIdempotentCreate } = spec;
   if (responseContentType) {
-    return { 200: { description: 'OK', content: { [responseContentType]: { schema: { type: 'string' } } } } };
+    const schema = streamMessage ?? { type: 'string' };
+    return { 200: { description: 'OK', content: { [responseContentType]: { schema } } } };
   }
   if (!result) return { 204: { description: 'No content' } };
 

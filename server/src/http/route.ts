@@ -34,6 +34,8 @@ export interface RouteSpec<Params = unknown, Query = unknown, Body = unknown, Re
   result?: z.ZodType<Result>;
   /** Set when the handler writes a file, page or stream to `response` itself. */
   responseContentType?: string;
+  /** Documents the JSON messages of a stream. */
+  streamMessage?: z.ZodType;
   /** Set when the handler answers 201 for a new record and 200 for a repeated request. */
   isIdempotentCreate?: boolean;
   /** Exempts a write from the per-resident rate limit. */

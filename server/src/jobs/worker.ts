@@ -1,5 +1,6 @@
 import { Logger as WorkerLogger, run, type Runner, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
+import { publishScheduledNotice } from '../live-updates/scheduledNotices';
 import { repeatSosNotification } from '../sos/repeatNotification';
 import { deleteExpiredRows } from './cleanup';
 
@@ -12,6 +13,7 @@ const CRONTAB = ['17 * * * * delete_expired_rows'].join('\n');
 export function createTaskList(context: Context): TaskList {
   return {
     delete_expired_rows: () => deleteExpiredRows(context.database),
+    publish_scheduled_notice: (payload) => publishScheduledNotice(context.database, payload),
     repeat_sos_notification: (payload) => repeatSosNotification(context.database, payload),
   };
 }

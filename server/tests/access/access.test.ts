@@ -13,6 +13,7 @@ import { sosCases } from './sosCases';
 const accessCases: AccessCases = {
   getResident: 'no-record-id',
   listProperties: 'no-record-id',
+  streamEvents: 'no-record-id',
   saveDevice: 'no-record-id',
   ...financeCases,
   ...issueCases,
