@@ -12,6 +12,13 @@ const environmentSchema = z.object({
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUST_PROXY: createIntegerSchema(1, 10).optional(),
+  APNS_URL: z.string().optional(),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_BUNDLE_ID: z.string().optional(),
+  FCM_URL: z.string().optional(),
+  FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

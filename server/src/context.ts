@@ -3,6 +3,8 @@ import { createRateLimiters, type RateLimiters } from './auth/rateLimits';
 import type { Config } from './config';
 import { createDatabase, createPool, type Database } from './database/connection';
 import { EventHub } from './live-updates/EventHub';
+import { createPushSender } from './push/createPushSender';
+import type { PushSender } from './push/pushSender';
 
 /** What every route handler depends on. One instance per server process. */
 export interface Context {
@@ -11,9 +13,10 @@ export interface Context {
   database: Database;
   rateLimiters: RateLimiters;
   eventHub: EventHub;
+  pushSender: PushSender;
 }
 
-export function createContext(config: Config, logger: Logger): Context {
+export function createContext(config: Config, logger: Logger, pushSender = createPushSender(config, logger)): Context {
   const pool = createPool(config.DATABASE_URL, logger);
   return {
     config,
@@ -21,10 +24,12 @@ export function createContext(config: Config, logger: Logger): Context {
     database: createDatabase(pool),
     rateLimiters: createRateLimiters(pool),
     eventHub: new EventHub(config.DATABASE_URL, logger),
+    pushSender,
   };
 }
 
 export async function closeContext(context: Context): Promise<void> {
   await context.eventHub.close();
+  context.pushSender.close();
   await context.database.destroy();
 }
