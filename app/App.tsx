@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { AppContent } from './AppContent';
+import { AppErrorBoundary } from './AppErrorBoundary';
 import { createAppStore, type AppEnvironment } from './createAppStore';
 
 export function App(environment: AppEnvironment): ReactElement {
@@ -16,7 +17,9 @@ export function App(environment: AppEnvironment): ReactElement {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <AppContent />
+            <AppErrorBoundary>
+              <AppContent />
+            </AppErrorBoundary>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -7,6 +7,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ToastHost } from '@/components/common/ToastHost';
 import { AccessEndedSheet } from '@/components/properties/AccessEndedSheet';
+import { SosHost } from '@/components/sos/SosHost';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsRestored } from '@/store/session/sessionSlice';
 import { FONT_ASSETS } from '@/theme/fonts';
@@ -30,6 +31,7 @@ export function AppContent(): ReactElement | null {
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <RootNavigation />
       <AccessEndedSheet />
+      <SosHost />
       <ToastHost />
     </View>
   );

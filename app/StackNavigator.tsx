@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { HowToPayScreen } from '@/components/finances/HowToPayScreen';
 import { StatementDetailScreen } from '@/components/finances/StatementDetailScreen';
+import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
 import { DataDeletedScreen } from '@/components/privacy/DataDeletedScreen';
 import { DataDeletionScreen } from '@/components/privacy/DataDeletionScreen';
 import { NoPropertiesScreen } from '@/components/properties/NoPropertiesScreen';
@@ -29,6 +30,7 @@ export function StackNavigator({ phase }: { phase: NavigationPhase }): ReactElem
       {phase === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
       {phase === 'accountDeleted' && <Stack.Screen name="DataDeleted" component={DataDeletedScreen} />}
       {phase === 'noProperties' && <Stack.Screen name="NoProperties" component={NoPropertiesScreen} />}
+      {phase === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
       {phase === 'propertyActive' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -5,6 +5,8 @@ import type { IconName } from '@/components/common/Icon';
 import { TabBar, TabLabel } from '@/components/common/TabBar';
 import { FinancesScreen } from '@/components/finances/FinancesScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
+import { SosTabIcon } from '@/components/sos/SosMark';
+import { SosScreen } from '@/components/sos/SosScreen';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -29,6 +31,14 @@ export function TabNavigator(): ReactElement {
         name="Finances"
         component={FinancesScreen}
         options={createTabOptions(t('common.tabs.Finances'), 'wallet-outline', 'wallet')}
+      />
+      <Tab.Screen
+        name="Sos"
+        component={SosScreen}
+        options={{
+          tabBarAccessibilityLabel: t('common.tabs.Sos'),
+          tabBarIcon: ({ focused }) => <SosTabIcon isFocused={focused} />,
+        }}
       />
     </Tab.Navigator>
   );

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabParamList = {
   Home: undefined;
   Finances: undefined;
+  Sos: undefined;
 };
 
 export type StackParamList = {
@@ -11,6 +12,7 @@ export type StackParamList = {
   DataDeletion: undefined;
   Settings: undefined;
   ChangePassword: undefined;
+  Onboarding: undefined;
   NoProperties: undefined;
   PropertyPicker: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -4,20 +4,24 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { finances } from './en/finances';
 import { home } from './en/home';
+import { onboarding } from './en/onboarding';
 import { privacy } from './en/privacy';
 import { properties } from './en/properties';
 import { push } from './en/push';
 import { settings } from './en/settings';
+import { sos } from './en/sos';
 
 const english = {
   auth,
   common,
   finances,
   home,
+  onboarding,
   privacy,
   properties,
   settings,
   push,
+  sos,
 };
 
 declare module 'i18next' {

@@ -2,10 +2,12 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import { api } from './api/api';
 import { monitorDeviceStatus } from './deviceStatusSlice';
 import { startListeners } from './listeners';
+import { restoreOnboarding } from './onboardingSlice';
 import { rootReducer } from './rootReducer';
 import type { Services } from './services';
 import { launchCompleted } from './session/sessionSlice';
 import { restoreSession } from './session/sessionThunks';
+import { restoreSecurityContact } from './sos/securityContact';
 import { restoreTheme } from './themeSlice';
 import type { AppDispatch, RootState } from './types';
 
@@ -30,7 +32,8 @@ export function createStore(services: Services): AppStore {
     startListeners(listeners.startListening);
     const stopMonitoring = store.dispatch(monitorDeviceStatus());
     // If the phone's storage cannot be read, the app opens on Sign-in with the system theme.
-    void Promise.allSettled([store.dispatch(restoreTheme()), store.dispatch(restoreSession())]).then(() =>
+    const restorations = [restoreTheme(), restoreOnboarding(), restoreSecurityContact(), restoreSession()];
+    void Promise.allSettled(restorations.map((restoration) => store.dispatch(restoration))).then(() =>
       store.dispatch(launchCompleted()),
     );
     return () => {

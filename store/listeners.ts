@@ -4,6 +4,7 @@ import { startIssuePrefetch } from './issues/issuePrefetch';
 import { startOutbox } from './outbox/outboxSender';
 import { startPropertyListeners } from './properties/propertyListeners';
 import { startLogoutRetries } from './session/pendingLogouts';
+import { startSosListeners } from './sos/sosListeners';
 import type { StartListening } from './types';
 
 export function startListeners(startListening: StartListening): void {
@@ -12,5 +13,6 @@ export function startListeners(startListening: StartListening): void {
   startLogoutRetries(startListening);
   startOutbox(startListening);
   startPropertyListeners(startListening);
+  startSosListeners(startListening);
   startStatementPrefetch(startListening);
 }

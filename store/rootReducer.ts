@@ -1,11 +1,13 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { reduceApiState } from './api/apiReducer';
 import { deviceStatusSlice } from './deviceStatusSlice';
+import { onboardingSlice } from './onboardingSlice';
 import { draftsSlice } from './outbox/draftsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { propertiesSlice } from './properties/propertiesSlice';
 import { pushSlice } from './push/pushSlice';
 import { sessionSlice } from './session/sessionSlice';
+import { securityContactSlice } from './sos/securityContactSlice';
 import { sosSlice } from './sos/sosSlice';
 import { themeSlice } from './themeSlice';
 import { toastSlice } from './toastSlice';
@@ -15,9 +17,11 @@ export const rootReducer = combineReducers({
   api: reduceApiState,
   deviceStatus: deviceStatusSlice.reducer,
   drafts: draftsSlice.reducer,
+  onboarding: onboardingSlice.reducer,
   outbox: outboxSlice.reducer,
   properties: propertiesSlice.reducer,
   push: pushSlice.reducer,
+  securityContact: securityContactSlice.reducer,
   session: sessionSlice.reducer,
   sos: sosSlice.reducer,
   theme: themeSlice.reducer,

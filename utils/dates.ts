@@ -31,6 +31,11 @@ export function getMillisecondsUntilMidnight(timezone: string): number {
   return moment.tz(timezone).add(1, 'day').startOf('day').diff(moment());
 }
 
+/** "3 minutes", "an hour" or "6 hours". */
+export function formatDuration(durationMs: number): string {
+  return moment.duration(durationMs).humanize();
+}
+
 /** "15 Jan", with the year when it differs from that of `today`. */
 export function formatShortDate(date: string, today: string): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'D MMM' : 'D MMM YYYY');

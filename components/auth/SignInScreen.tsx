@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectSessionEndReason } from '@/store/session/sessionSlice';
+import { selectSecurityContact } from '@/store/sos/securityContactSlice';
 import { Banner } from '../common/Banner';
 import { FormContent } from '../common/FormContent';
 import { EstateIllustration } from '../common/illustrations/EstateIllustration';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
+import { SecurityContactOffer } from '../sos/SecurityContactOffer';
 import { Brand } from './Brand';
 import { SignInForm } from './SignInForm';
 
@@ -17,6 +19,7 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const endReason = useAppSelector(selectSessionEndReason);
+  const securityContact = useAppSelector(selectSecurityContact);
   const { height } = useWindowDimensions();
 
   return (
@@ -24,7 +27,7 @@ export function SignInScreen(): ReactElement {
       <FormContent>
         <View className="grow items-center justify-evenly gap-4 pt-2">
           <Brand />
-          {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <EstateIllustration maxWidth={340} />}
+          {height >= MIN_HEIGHT_FOR_ILLUSTRATION && !securityContact && <EstateIllustration maxWidth={340} />}
         </View>
         <View className="gap-0.5 pb-1">
           <Text role="heading" variant="title" className="text-center">
@@ -37,10 +40,12 @@ export function SignInScreen(): ReactElement {
         {endReason === 'expired' && (
           <Banner isAlert tone="info" icon="time-outline" message={t('auth.sessionExpired')} />
         )}
+        {securityContact?.hasUnsentAlert && <SecurityContactOffer />}
         <SignInForm />
         <Text variant="detail" color="muted" className="grow pt-2 text-center">
           {t('auth.forgotPassword')}
         </Text>
+        {!securityContact?.hasUnsentAlert && <SecurityContactOffer />}
       </FormContent>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { BalanceCardSkeleton } from '../finances/BalanceCard';
+import { HomeSosCard } from '../sos/HomeSosCard';
 import { HomeBalance } from './HomeBalance';
 import { HomeHeader } from './HomeHeader';
 import { OtherArrears } from './OtherArrears';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactElement {
           {(account) => <HomeBalance account={account} />}
         </QueryState>
         <OtherArrears />
+        <HomeSosCard />
       </ScrollContent>
     </Screen>
   );

@@ -5,7 +5,10 @@ interface Credentials {
   password: string;
 }
 
-export async function openApp(page: Page) {
+export async function openApp(page: Page, { isOnboardingComplete = true } = {}) {
+  if (isOnboardingComplete) {
+    await page.addInitScript(() => localStorage.setItem('isOnboardingComplete', '{"version":1,"value":true}'));
+  }
   await page.goto(process.env.TEST_APP_URL as string);
 }
 

@@ -30,6 +30,10 @@ export const common = {
     failed: { title: "We couldn't load this", message: 'Something went wrong on our side. Try again in a moment.' },
     gone: { title: 'This is no longer available', message: 'Your estate office may have removed it.' },
   },
+  recovery: {
+    title: 'Something went wrong',
+    message: "We couldn't show this screen. Anything waiting to be sent is safe.",
+  },
   timeline: { done: 'Done', current: 'Current step', upcoming: 'Still to come' },
   permission: { openSettings: 'Open phone settings', notNow: 'Not now' },
 } as const;

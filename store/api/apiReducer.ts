@@ -9,6 +9,7 @@ export type QueryEntries = ApiState['queries'];
 export const responsesRestored = createAction<CachedResponse[]>('responseCache/restored');
 /** Discards every response whose arguments or data contain one of the ids. */
 export const responsesDiscarded = createAction<{ ids: string[] }>('responseCache/discarded');
+export const responsesCleared = createAction<{ retainedEndpointNames: string[] }>('responseCache/cleared');
 
 function createQueryEntries(responses: CachedResponse[]): QueryEntries {
   const entries = responses.map(({ cacheKey, endpointName, args, data, fetchedAt }) => [
@@ -46,6 +47,12 @@ export function reduceApiState(previousState: ApiState | undefined, action: Unkn
   }
   if (responsesDiscarded.match(action)) {
     return { ...state, queries: omitEntriesContaining(state.queries, action.payload.ids) };
+  }
+  if (responsesCleared.match(action)) {
+    const retainedEntries = Object.entries(state.queries).filter(([, entry]) =>
+      action.payload.retainedEndpointNames.includes(entry?.endpointName ?? ''),
+    );
+    return { ...state, queries: Object.fromEntries(retainedEntries) };
   }
   return state;
 }

@@ -6,6 +6,9 @@ import { FakeImageCache } from '@/dev/stand-ins/FakeImageCache';
 import { FakePushGateway } from '@/dev/stand-ins/FakePushGateway';
 import { FakeTokenStorage } from '@/dev/stand-ins/FakeTokenStorage';
 import type { DeviceServices } from '@/services/device/deviceServices';
+import { storedOnboardingCompletion } from '@/store/onboardingSlice';
+import { FakeClock } from './FakeClock';
+import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeMonitor } from './FakeMonitor';
 import { FakePermission } from './FakePermission';
 import { FakePhotoServices } from './FakePhotoServices';
@@ -19,10 +22,12 @@ function createFakeDevice() {
   const photoServices = new FakePhotoServices();
   return {
     cameraPermission: new FakePermission(),
+    clock: new FakeClock(),
     connectivity: new FakeMonitor(),
     fileStorage: new FakeFileStorage(),
     foreground: new FakeMonitor(),
     imageCache: new FakeImageCache(),
+    locationProvider: new FakeLocationProvider(),
     photoCompressor: photoServices,
     photoLibrary: photoServices,
     pushGateway: new FakePushGateway(),
@@ -32,7 +37,8 @@ function createFakeDevice() {
 }
 
 /** A phone with stand-in device services, connected to the real server through a proxy that can inject faults. */
-export async function createPhone() {
+export async function createPhone({ isOnboardingComplete = true } = {}) {
+  if (isOnboardingComplete) await storedOnboardingCompletion.save(true);
   const device = createFakeDevice();
   const network = new NetworkProxy(process.env.TEST_API_URL as string);
   openNetworks.push(network);

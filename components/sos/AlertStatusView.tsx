@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useActiveProperty } from '@/hooks/useActiveProperty';
+import { useAppSelector } from '@/hooks/useStore';
+import { formatPropertyName } from '@/i18n/propertyLabels';
+import { selectProperties } from '@/store/properties/propertySelectors';
+import { isCallMainAction, type SosStatus } from '@/store/sos/sosSelectors';
+import { Banner } from '../common/Banner';
+import { Message } from '../common/MessageState';
+import { AlertActions } from './AlertActions';
+import { AlertLocationCard } from './AlertLocationCard';
+import { AlertTimeline } from './AlertTimeline';
+import { CallSecurityButton } from './CallSecurityButton';
+import { getStatusPresentation } from './statusPresentation';
+import { StatusSymbol } from './StatusSymbol';
+
+export function AlertStatusView({ status }: { status: SosStatus }): ReactElement {
+  const { t } = useTranslation();
+  const activeProperty = useActiveProperty();
+  const property = useAppSelector(selectProperties)?.find(({ id }) => id === status.propertyId) ?? activeProperty;
+  const presentation = getStatusPresentation(status);
+  const { phase, alert } = status;
+
+  return (
+    <>
+      {alert && status.isUnreachable && phase !== 'cancelling' && (
+        <Banner isAlert tone="warning" icon="cloud-offline-outline" message={t('sos.staleStatus')} />
+      )}
+      <View className="py-1">
+        <Message
+          picture={<StatusSymbol {...presentation} />}
+          title={presentation.title}
+          message={presentation.message}
+        />
+      </View>
+      {/* It keeps this position in every state, so it is in view on a small phone and never moves under a finger. */}
+      <CallSecurityButton phoneNumber={property.estate.securityPhone} isMainAction={isCallMainAction(status)} />
+      {property.id !== activeProperty.id && (
+        <Banner
+          tone="info"
+          message={t('sos.otherProperty', {
+            alertProperty: formatPropertyName(property),
+            activeProperty: formatPropertyName(activeProperty),
+          })}
+        />
+      )}
+      {alert && <AlertTimeline alert={alert} timezone={property.estate.timezone} />}
+      {phase !== 'withdrawn' && <AlertLocationCard status={status} />}
+      <AlertActions status={status} />
+    </>
+  );
+}

@@ -1,0 +1,174 @@
+import type { Page } from '@playwright/test';
+import { acknowledgeSosAlert, findActiveSosAlertId, resolveSosAlert } from '../../server/dev/back-office/sos';
+import { expireSession } from '../../server/tests/support/databaseOwner';
+import { addOccupancy, createResident } from '../../server/tests/support/fixtures';
+import {
+  injectFault,
+  openApp,
+  pressButton,
+  pressTab,
+  signInToHome,
+  submitSignIn,
+  waitForText,
+} from '../support/actions';
+import { captureScreen } from '../support/captureScreen';
+import { createExtremeResident, createOrdinaryResident } from '../support/residents';
+import { expect, test } from '../support/test';
+
+const HOME_SOS_CARD = /Emergency\? Alert security/;
+
+/** The countdown reads the page's time, so it stands still until the returned function advances that time. */
+async function freezeTime(page: Page) {
+  let time = Date.now();
+  await page.clock.setFixedTime(time);
+  return (durationMs: number) => page.clock.setFixedTime((time += durationMs));
+}
+
+/** The browser has no font scale, so this doubles all text, including the text whose scale the app limits. */
+function doubleTextSize(page: Page) {
+  return page.evaluate(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
+    for (const text of texts.filter((element) => !element.closest('[role="timer"]'))) text.style.zoom = '2';
+  });
+}
+
+test.describe('with location', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: -26.0412, longitude: 28.0189, accuracy: 8 } });
+
+  test('an alert from ready to resolved', async ({ page, backOffice }) => {
+    const resident = await createOrdinaryResident(backOffice);
+    await signInToHome(page, resident);
+    const advanceTime = await freezeTime(page);
+    await captureScreen(page, 'sos/home');
+    await pressTab(page, 'SOS');
+    await waitForText(page, 'Location is on');
+    await captureScreen(page, 'sos/ready');
+
+    await pressButton(page, 'SOS, alert estate security');
+    await advanceTime(2000);
+    await expect(page.getByRole('timer', { name: '3 seconds left' })).toBeVisible();
+    await captureScreen(page, 'sos/countdown');
+
+    await advanceTime(3000);
+    await waitForText(page, 'Waiting for security to respond.');
+    await captureScreen(page, 'sos/sent');
+
+    await advanceTime(30_000);
+    await waitForText(page, "Security hasn't responded yet");
+    await captureScreen(page, 'sos/unacknowledged');
+
+    const alertId = await findActiveSosAlertId(backOffice, resident.residentId);
+    await acknowledgeSosAlert(backOffice, alertId);
+    await waitForText(page, 'Security has seen your alert');
+    await captureScreen(page, 'sos/acknowledged');
+    await pressTab(page, 'Home');
+    await captureScreen(page, 'sos/home-acknowledged');
+
+    await pressTab(page, 'SOS');
+    await resolveSosAlert(backOffice, alertId);
+    await waitForText(page, 'Your alert is resolved');
+    await captureScreen(page, 'sos/resolved');
+  });
+
+  test('extreme: a delayed alert with an old fix, seen from another property, then cancelled', async ({
+    page,
+    backOffice,
+  }) => {
+    const resident = await createExtremeResident(backOffice);
+    await addOccupancy(backOffice, resident.residentId);
+    await signInToHome(page, resident, 'Penthouse');
+    await pressButton(page, HOME_SOS_CARD);
+    await waitForText(page, 'Alert sent');
+    await backOffice.query(
+      `UPDATE sos_alerts SET triggered_at = now() - interval '4 minutes', located_at = now() - interval '6 hours'
+       WHERE resident_id = $1`,
+      [resident.residentId],
+    );
+    await pressTab(page, 'Home');
+    await pressButton(page, /Switch property$/);
+    await page.getByRole('button', { name: 'Unit 14' }).click();
+    await pressButton(page, /Alert sent/);
+    await waitForText(page, 'From 6 hours before your alert');
+    await captureScreen(page, 'sos/extreme');
+
+    await injectFault(page, /^\/sos/, 'no-connection');
+    await pressButton(page, "I'm safe, cancel");
+    await captureScreen(page, 'sos/confirm-cancel');
+    await pressButton(page, "Yes, I'm safe");
+    await waitForText(page, 'Your alert is not cancelled yet');
+    await captureScreen(page, 'sos/cancellation-not-sent');
+
+    await page.unrouteAll();
+    await waitForText(page, "We've told security that you're safe.");
+    await captureScreen(page, 'sos/cancelled');
+  });
+});
+
+test('no location and no connection', async ({ page, context, backOffice }) => {
+  await signInToHome(page, await createResident(backOffice));
+  await pressTab(page, 'SOS');
+  await waitForText(page, 'Location is off');
+  await captureScreen(page, 'sos/ready-no-location');
+
+  await injectFault(page, /^\/sos$/, 'hang');
+  await pressButton(page, 'SOS, alert estate security');
+  await waitForText(page, 'Sending your alert');
+  await captureScreen(page, 'sos/sending');
+
+  // The request that hangs must time out by itself.
+  await waitForText(page, 'Your alert is not sent yet');
+  await context.setOffline(true);
+  await captureScreen(page, 'sos/not-sent');
+
+  await pressButton(page, 'Cancel alert');
+  await pressButton(page, "Yes, I'm safe");
+  await waitForText(page, "We've stopped sending it.");
+  await captureScreen(page, 'sos/withdrawn');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'sos/ready-offline');
+});
+
+test('Cancel is visible at 320 pt with text doubled', async ({ page, backOffice }) => {
+  await signInToHome(page, await createExtremeResident(backOffice));
+  await freezeTime(page);
+  await pressButton(page, HOME_SOS_CARD);
+  await waitForText(page, 'Alerting security');
+
+  await doubleTextSize(page);
+  await captureScreen(page, 'sos/countdown-large-text');
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
+});
+
+test('session expired with an unsent alert', async ({ page, backOffice, databaseOwner }) => {
+  const resident = await createResident(backOffice);
+  await signInToHome(page, resident);
+  await expireSession(databaseOwner, resident.residentId);
+  await pressButton(page, HOME_SOS_CARD);
+  await waitForText(page, 'Your SOS alert was not sent');
+  await captureScreen(page, 'sos/session-expired');
+});
+
+test('onboarding', async ({ page, backOffice }) => {
+  await openApp(page, { isOnboardingComplete: false });
+  await submitSignIn(page, await createResident(backOffice));
+  await waitForText(page, 'Help security find you');
+  await captureScreen(page, 'sos/onboarding-location');
+
+  await pressButton(page, 'Not now');
+  await waitForText(page, 'Know when it matters');
+  await captureScreen(page, 'sos/onboarding-notifications');
+});
+
+test('recovery screen', async ({ page, backOffice }) => {
+  // React logs the error that the boundary catches.
+  await page.addInitScript(() => (console.error = () => undefined));
+  await signInToHome(page, await createResident(backOffice));
+  await page.route(/\/account$/, (route) =>
+    route.fulfill({ json: { balance: {} }, headers: { 'access-control-allow-origin': '*' } }),
+  );
+  await page.reload();
+  await waitForText(page, 'Something went wrong');
+  await captureScreen(page, 'sos/recovery');
+});

@@ -1,0 +1,45 @@
+import { shallowEqual } from 'react-redux';
+import { createStoredValue } from '@/services/storage/storedValues';
+import { selectActiveProperty, selectProperties } from '../properties/propertySelectors';
+import { selectResidentId, selectSessionEndReason } from '../session/sessionSlice';
+import type { AppThunk, RootState, StartListening } from '../types';
+import { securityContactChanged, selectSecurityContact, type SecurityContact } from './securityContactSlice';
+import { selectCountdown, selectHasUnsentSos, selectSosQueue } from './sosSlice';
+
+const storedContact = createStoredValue<SecurityContact>('securityContact');
+
+export function restoreSecurityContact(): AppThunk {
+  return async (dispatch) => {
+    dispatch(securityContactChanged(await storedContact.load()));
+  };
+}
+
+/** The estate of the unsent alert, else of the active property, else of the first. */
+function selectExpectedContact(state: RootState): SecurityContact | undefined {
+  const endReason = selectSessionEndReason(state);
+  if (endReason && endReason !== 'expired') return undefined;
+
+  const properties = selectProperties(state);
+  if (!selectResidentId(state) || !properties) return selectSecurityContact(state);
+
+  const unsentPropertyId = (selectCountdown(state) ?? selectSosQueue(state).request)?.propertyId;
+  const property = properties.find(({ id }) => id === unsentPropertyId) ?? selectActiveProperty(state) ?? properties[0];
+  return (
+    property && {
+      estateName: property.estate.name,
+      phoneNumber: property.estate.securityPhone,
+      hasUnsentAlert: selectHasUnsentSos(state),
+    }
+  );
+}
+
+export function startSecurityContactListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state) => !shallowEqual(selectExpectedContact(state), selectSecurityContact(state)),
+    effect: async (_action, { dispatch, getState }) => {
+      const contact = selectExpectedContact(getState());
+      dispatch(securityContactChanged(contact));
+      await Promise.allSettled([contact ? storedContact.save(contact) : storedContact.remove()]);
+    },
+  });
+}

@@ -1,0 +1,75 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { expireSession } from '../../server/tests/support/databaseOwner';
+import { createResident } from '../../server/tests/support/fixtures';
+import { pressButton, pressTab, submitSignIn } from '../support/actions';
+import { backOffice, databaseOwner } from '../support/database';
+import {
+  arrangeQueuedAlert,
+  arrangeResident,
+  CALL_SECURITY,
+  HOME_SOS_CARD,
+  listAlerts,
+  waitForAlerts,
+} from './sosScenario';
+
+const UNSENT_ALERT_MESSAGE = 'Your SOS alert was not sent. Call security now.';
+
+async function arrangeExpiryWithQueuedAlert() {
+  const scenario = await arrangeQueuedAlert();
+  await expireSession(databaseOwner, scenario.resident.residentId);
+  scenario.phone.setAirplaneMode(false);
+  await screen.findByText(UNSENT_ALERT_MESSAGE);
+  return scenario;
+}
+
+test('offers "Call security" on Sign-in after the session expires, also after an offline restart', async () => {
+  const { resident, phone } = await arrangeResident();
+  await expireSession(databaseOwner, resident.residentId);
+  phone.restartApp();
+  await screen.findByText(/Your session has ended/);
+  phone.setAirplaneMode(true);
+
+  phone.restartApp();
+
+  await screen.findByText('Welcome home');
+  expect(screen.getByRole('button', { name: CALL_SECURITY })).toBeOnTheScreen();
+});
+
+test('says on Sign-in that nothing was sent when the session expires during the countdown', async () => {
+  const { resident } = await arrangeResident();
+  await expireSession(databaseOwner, resident.residentId);
+
+  await pressButton(HOME_SOS_CARD);
+
+  expect(await screen.findByText(UNSENT_ALERT_MESSAGE)).toBeOnTheScreen();
+});
+
+test('sends a queued alert when its resident signs in again', async () => {
+  const { resident } = await arrangeExpiryWithQueuedAlert();
+
+  await submitSignIn(resident);
+
+  await waitForAlerts(resident, [{ status: 'sent' }]);
+});
+
+test('neither shows nor sends a queued alert as another resident', async () => {
+  await arrangeExpiryWithQueuedAlert();
+  const otherResident = await createResident(backOffice);
+
+  await submitSignIn(otherResident);
+
+  expect(await screen.findByRole('button', { name: HOME_SOS_CARD })).toBeOnTheScreen();
+  expect(await listAlerts(otherResident)).toEqual([]);
+});
+
+test('removes the queued alert and the security contact on sign-out', async () => {
+  const { phone } = await arrangeQueuedAlert();
+  await pressTab('Home');
+  await pressButton('Settings');
+
+  await pressButton('Sign out');
+  await pressButton('Discard and sign out');
+
+  await screen.findByText('Welcome home');
+  await waitFor(async () => expect(await phone.dumpStorage()).not.toMatch(/sosQueue|011 555 0142/));
+});
