@@ -8,16 +8,15 @@ import { View } from 'react-native';
 import { ToastHost } from '@/components/common/ToastHost';
 import { AccessEndedSheet } from '@/components/properties/AccessEndedSheet';
 import { SosHost } from '@/components/sos/SosHost';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectIsRestored } from '@/store/session/sessionSlice';
 import { FONT_ASSETS } from '@/theme/fonts';
 import { RootNavigation } from './RootNavigation';
+import { useIsLaunchComplete } from './useIsLaunchComplete';
 import { useSessionQueries } from './useSessionQueries';
 
 /** Keeps the splash screen up until the fonts, the theme and the cached session are ready. */
 export function AppContent(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
-  const isReady = useAppSelector(selectIsRestored) && (areFontsLoaded || fontError !== null);
+  const isReady = useIsLaunchComplete() && (areFontsLoaded || fontError !== null);
   const { colorScheme } = useColorScheme();
   useSessionQueries();
 

@@ -17,8 +17,10 @@ About you
   issue_events.json        Their status changes and comments
   issue_photos.json        Which picture in "photos" belongs to which issue
   sos_alerts.json          Your SOS alerts, with the locations you shared
+  sos_requests.json        Each time your phone sent an alert
   notice_reads.json        The notices you opened
   device_tokens.json       Your phones and their notification choices
+  due_reminders.json       The payment reminders sent to you
   sessions.json            When you signed in
   deletion_requests.json   Your requests for deletion
 

@@ -35,17 +35,19 @@ function createTableQueries(residentId: string): Record<string, RawBuilder<unkno
     issues: sql`SELECT * FROM issues WHERE reporter_id = ${residentId} ORDER BY created_at`,
     issue_events: sql`
       SELECT issue_events.* FROM issue_events JOIN issues ON issues.id = issue_id
-      WHERE reporter_id = ${residentId} ORDER BY issues.created_at, at`,
+      WHERE reporter_id = ${residentId} ORDER BY issues.created_at, at, sequence_number`,
     sos_alerts: sql`SELECT * FROM sos_alerts WHERE resident_id = ${residentId} ORDER BY created_at`,
+    sos_requests: sql`SELECT * FROM sos_requests WHERE resident_id = ${residentId} ORDER BY created_at`,
     notice_reads: sql`
       SELECT title AS notice_title, notice_reads.* FROM notice_reads JOIN notices ON notices.id = notice_id
       WHERE resident_id = ${residentId} ORDER BY read_at`,
     device_tokens: sql`SELECT platform, prefs FROM device_tokens WHERE resident_id = ${residentId}`,
+    due_reminders: sql`SELECT * FROM due_reminders WHERE resident_id = ${residentId} ORDER BY due_date, stage`,
     sessions: sql`SELECT created_at, expires_at FROM sessions WHERE resident_id = ${residentId} ORDER BY created_at`,
     deletion_requests: sql`SELECT * FROM deletion_requests WHERE resident_id = ${residentId} ORDER BY reference`,
     accounts: sql`SELECT property_id, balance, updated_at FROM accounts JOIN ${visibleProperties} USING (property_id)`,
     levy_charges: sql`
-      SELECT property_id, description, amount, paid_amount, due_date
+      SELECT id, property_id, description, amount, paid_amount, due_date
       FROM levy_charges JOIN ${visibleProperties} USING (property_id)
       WHERE paid_amount < amount OR due_date >= history_start_date ORDER BY due_date`,
     statements: sql`
@@ -61,7 +63,7 @@ async function listPhotos(database: Database, residentId: string): Promise<Expor
   const { rows } = await sql<ExportPhoto>`
     SELECT issue_photos.*, 'photos/' || issue_photos.id || '.jpg' AS file_name
     FROM issue_photos JOIN issues ON issues.id = issue_id
-    WHERE reporter_id = ${residentId} ORDER BY issues.created_at
+    WHERE reporter_id = ${residentId} ORDER BY issues.created_at, sequence_number
   `.execute(database);
   return rows;
 }
