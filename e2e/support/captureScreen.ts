@@ -40,3 +40,16 @@ export async function captureScreen(page: Page, name: string) {
     expect.soft(await findSeriousViolations(page), `axe on ${name}, ${colorScheme}`).toEqual([]);
   }
 }
+
+/** Like captureScreen, for the whole of a page that the server renders. */
+export async function captureWebPage(page: Page, name: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    for (const { viewport } of PHONES) {
+      await page.setViewportSize(viewport);
+      const fileName = `${name}.${viewport.width}.${colorScheme}.png`;
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), fullPage: true });
+    }
+    expect.soft(await findSeriousViolations(page), `axe on ${name}, ${colorScheme}`).toEqual([]);
+  }
+}
