@@ -18,11 +18,13 @@ export function DeclinedRequest({ request }: { request: Schemas['DeletionRequest
 
   return (
     <>
-      <Message
-        picture={<IconTile icon="hand-left-outline" tone="info" size="hero" />}
-        title={t('privacy.declined.title')}
-        message={t('privacy.declined.message')}
-      />
+      <View className="py-2">
+        <Message
+          picture={<IconTile icon="hand-left-outline" tone="info" size="hero" />}
+          title={t('privacy.declined.title')}
+          message={t('privacy.declined.message')}
+        />
+      </View>
       <Timeline
         steps={[
           createRequestedStep(request, timezone),

@@ -14,7 +14,6 @@ const ROW_ICONS = {
   alerts: 'location-outline',
   finances: 'document-text-outline',
   receipt: 'receipt-outline',
-  sos: 'shield-outline',
 } satisfies Record<string, IconName>;
 
 interface ExplanationSectionProps {
@@ -53,7 +52,6 @@ export function DeletionExplanation(): ReactElement {
         rowNames={['account', 'issues', 'alerts']}
       />
       <ExplanationSection title={t('privacy.explanation.kept')} tone="neutral" rowNames={['finances', 'receipt']} />
-      <ExplanationSection title={t('privacy.explanation.ended')} tone="warning" rowNames={['sos']} />
     </>
   );
 }

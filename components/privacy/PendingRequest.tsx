@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useTimezone } from '@/hooks/useActiveProperty';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useToday';
@@ -21,11 +22,13 @@ export function PendingRequest({ request }: { request: Schemas['DeletionRequest'
 
   return (
     <>
-      <Message
-        picture={<IconTile icon="hourglass-outline" tone="warning" size="hero" />}
-        title={t('privacy.pending.title')}
-        message={t('privacy.pending.message')}
-      />
+      <View className="py-2">
+        <Message
+          picture={<IconTile icon="hourglass-outline" tone="warning" size="hero" />}
+          title={t('privacy.pending.title')}
+          message={t('privacy.pending.message')}
+        />
+      </View>
       {isOverdue && (
         <Banner
           tone="warning"

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveProperty } from '@/hooks/useActiveProperty';
+import { formatPropertyName } from '@/i18n/propertyLabels';
 import type { Schemas } from '@/services/api/types';
 import { RowCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { Text } from '../common/Text';
 import { Avatar } from './Avatar';
 
 export function AccountSection({ resident }: { resident?: Schemas['Resident'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { unitLabel } = useActiveProperty();
+  const propertyName = formatPropertyName(useActiveProperty());
 
   return (
     <RowCard>
@@ -24,11 +24,7 @@ export function AccountSection({ resident }: { resident?: Schemas['Resident'] })
       )}
       <ListRow
         title={t('settings.switchProperty')}
-        trailing={
-          <Text variant="detail" color="muted" className="text-right">
-            {unitLabel}
-          </Text>
-        }
+        detail={propertyName}
         onPress={() => navigation.navigate('PropertyPicker')}
       />
       <ListRow title={t('settings.password.title')} onPress={() => navigation.navigate('ChangePassword')} />

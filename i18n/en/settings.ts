@@ -26,7 +26,7 @@ export const settings = {
   },
   signOut: {
     title: 'Sign out?',
-    message: 'Your details and drafts are removed from this phone, and SOS will not work until you sign in again.',
+    message: 'Your details and drafts are removed from this phone. SOS works only while you are signed in.',
     confirm: 'Yes, sign out',
     cancel: 'Stay signed in',
     unsent: {

@@ -1,7 +1,14 @@
+import { readFileSync } from 'node:fs';
 import Handlebars from 'handlebars';
 
-// The colours are the app's design tokens. The page loads no font, script or image, and so contacts no other host.
+const FONT_PATH = require.resolve('@fontsource-variable/plus-jakarta-sans/files/plus-jakarta-sans-latin-wght-normal.woff2');
+
+// The colours are the app's design tokens. Everything is inline, so the page contacts no other host.
 const STYLES = `
+  @font-face {
+    font-family: 'Plus Jakarta Sans'; font-weight: 200 800;
+    src: url(data:font/woff2;base64,${readFileSync(FONT_PATH, 'base64')});
+  }
   :root {
     color-scheme: light dark;
     --background: #F7F8F7; --surface: #FFFFFF; --field: #EFF2F0; --border: #E2E7E4; --text: #15211D;
