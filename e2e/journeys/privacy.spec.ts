@@ -23,7 +23,6 @@ test('a resident takes a copy, requests deletion, and is signed out once staff c
   await waitForText(page, 'Your request is with the estate');
 
   await completeDeletion(backOffice, resident.residentId);
-  await page.reload();
   await waitForText(page, 'Your data has been deleted');
   await pressButton(page, 'Done');
 

@@ -29,7 +29,6 @@ test('request, pending and deleted', async ({ page, backOffice }) => {
   await captureScreen(page, 'privacy/pending');
 
   await completeDeletion(backOffice, resident.residentId);
-  await page.reload();
   await waitForText(page, 'Your data has been deleted');
   await captureScreen(page, 'privacy/deleted');
 });
@@ -47,8 +46,6 @@ test('overdue and declined', async ({ page, backOffice }) => {
   const reason =
     'The insurance claim for the burst geyser in your unit is still open. Please ask again once it is settled.';
   await declineDeletion(backOffice, resident.residentId, reason);
-  await page.reload();
-  await openDeletion(page);
   await waitForText(page, reason);
   await captureScreen(page, 'privacy/declined');
 });

@@ -4,7 +4,7 @@ import { createUnlinkedResident } from '../../server/tests/support/fixtures';
 import { pressButton, submitSignIn, waitUntilStored } from '../support/actions';
 import { backOffice } from '../support/database';
 import { createPhone } from '../support/phone';
-import { arrangePendingRequest, arrangeSettings, confirmDeletionRequest, returnToForeground } from './deletionScenario';
+import { arrangePendingRequest, arrangeSettings, confirmDeletionRequest } from './deletionScenario';
 
 const REQUEST_PATTERN = /^POST \/me\/deletion-request/;
 
@@ -13,10 +13,9 @@ async function findPendingRequest(residentId: string) {
 }
 
 it('goes from the request, through its completion by staff, back to Sign-in', async () => {
-  const { phone, residentId } = await arrangePendingRequest();
+  const { residentId } = await arrangePendingRequest();
 
   await completeDeletion(backOffice, residentId);
-  returnToForeground(phone);
 
   expect(await screen.findByText('Your data has been deleted')).toBeOnTheScreen();
   await pressButton('Done');
@@ -82,12 +81,11 @@ it('keeps showing the request as pending when the cancellation fails', async () 
 });
 
 it('says when a request is past its due date', async () => {
-  const { phone, residentId } = await arrangePendingRequest();
+  const { residentId } = await arrangePendingRequest();
 
   await backOffice.query("UPDATE residents SET deletion_requested_at = '2020-01-01 10:00Z' WHERE id = $1", [
     residentId,
   ]);
-  returnToForeground(phone);
 
   expect(await screen.findByText(/This was due by 31 Jan 2020/)).toBeOnTheScreen();
 });
@@ -96,7 +94,6 @@ describe('when staff decline the request', () => {
   async function arrangeDeclinedRequest() {
     const resident = await arrangePendingRequest();
     await declineDeletion(backOffice, resident.residentId, 'An insurance claim is still open.');
-    returnToForeground(resident.phone);
   }
 
   it('shows their reason', async () => {

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { createResident } from '../../server/tests/support/fixtures';
 import { pressButton, signInToHome } from '../support/actions';
 import { backOffice } from '../support/database';
-import type { Phone } from '../support/phone';
 
 /** A resident who has signed in and opened Settings. */
 export async function arrangeSettings() {
@@ -30,9 +29,4 @@ export async function signOutFromSettings() {
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign in' });
-}
-
-export function returnToForeground(phone: Phone) {
-  phone.setForeground(false);
-  phone.setForeground(true);
 }

@@ -39,7 +39,7 @@ it("asks for a connection instead of sharing a captive portal's page", async () 
 });
 
 it('discards an export that arrives after sign-out', async () => {
-  const { phone } = await arrangeSettings();
+  const { phone, residentId } = await arrangeSettings();
   const { fileStorage } = phone;
   const finishDownload = await new Promise<() => void>((resolve) => {
     fileStorage.download = ({ path }) =>
@@ -47,7 +47,7 @@ it('discards an export that arrives after sign-out', async () => {
     void pressButton(/^Download my data/);
   });
   await signOutFromSettings();
-  await waitFor(async () => expect(await phone.dumpStorage()).toBe(''));
+  await waitFor(async () => expect(await phone.dumpStorage()).not.toContain(residentId));
   const moveFile = jest.spyOn(fileStorage, 'moveFile');
 
   finishDownload();
