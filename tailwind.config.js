@@ -19,6 +19,7 @@ module.exports = {
     },
     fontFamily: {
       medium: 'PlusJakartaSans_500Medium',
+      italic: 'PlusJakartaSans_500Medium_Italic',
       semibold: 'PlusJakartaSans_600SemiBold',
       bold: 'PlusJakartaSans_700Bold',
       extrabold: 'PlusJakartaSans_800ExtraBold',

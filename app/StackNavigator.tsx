@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { HowToPayScreen } from '@/components/finances/HowToPayScreen';
 import { StatementDetailScreen } from '@/components/finances/StatementDetailScreen';
+import { NoticeDetailScreen } from '@/components/notices/NoticeDetailScreen';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
 import { DataDeletedScreen } from '@/components/privacy/DataDeletedScreen';
 import { DataDeletionScreen } from '@/components/privacy/DataDeletionScreen';
@@ -38,6 +39,7 @@ export function StackNavigator({ phase }: { phase: NavigationPhase }): ReactElem
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="HowToPay" component={HowToPayScreen} />
           <Stack.Screen name="StatementDetail" component={StatementDetailScreen} />
+          <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
         </>
       )}
       {phase !== 'signedOut' && phase !== 'accountDeleted' && (

@@ -5,21 +5,34 @@ import type { IconName } from '@/components/common/Icon';
 import { TabBar, TabLabel } from '@/components/common/TabBar';
 import { FinancesScreen } from '@/components/finances/FinancesScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
+import { NoticesScreen } from '@/components/notices/NoticesScreen';
+import { useNoticeList } from '@/components/notices/useNoticeList';
 import { SosTabIcon } from '@/components/sos/SosMark';
 import { SosScreen } from '@/components/sos/SosScreen';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-function createTabOptions(label: string, icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
+function createTabOptions(
+  label: string,
+  icon: IconName,
+  focusedIcon: IconName,
+  badgeCount = 0,
+): BottomTabNavigationOptions {
   return {
     tabBarAccessibilityLabel: label,
-    tabBarIcon: ({ focused }) => <TabLabel label={label} icon={focused ? focusedIcon : icon} isFocused={focused} />,
+    tabBarIcon: ({ focused }) => (
+      <TabLabel label={label} icon={focused ? focusedIcon : icon} isFocused={focused} badgeCount={badgeCount} />
+    ),
   };
 }
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  const { unreadCount } = useNoticeList();
+  const noticesOptions = createTabOptions(t('common.tabs.Notices'), 'megaphone-outline', 'megaphone', unreadCount);
+  if (unreadCount > 0) noticesOptions.tabBarAccessibilityLabel = t('notices.tabWithUnread', { count: unreadCount });
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen
@@ -40,6 +53,7 @@ export function TabNavigator(): ReactElement {
           tabBarIcon: ({ focused }) => <SosTabIcon isFocused={focused} />,
         }}
       />
+      <Tab.Screen name="Notices" component={NoticesScreen} options={noticesOptions} />
     </Tab.Navigator>
   );
 }

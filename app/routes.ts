@@ -4,6 +4,7 @@ export type TabParamList = {
   Home: undefined;
   Finances: undefined;
   Sos: undefined;
+  Notices: undefined;
 };
 
 export type StackParamList = {
@@ -19,6 +20,7 @@ export type StackParamList = {
 
   HowToPay: undefined;
   StatementDetail: { statementId: string };
+  NoticeDetail: { noticeId: string };
 };
 
 // Types `useNavigation()` in every component.

@@ -22,6 +22,14 @@ export function formatDayAndTime(instant: Instant, timezone: string): string {
   return t(`common.dayAndTime.${getDayKey(daysAgo)}`, { date, time });
 }
 
+/** "Today, 09:41", "Yesterday, 18:04", "Friday" within the last week, or "7 Jan". */
+export function formatRecentDay(instant: Instant, timezone: string, today: string): string {
+  const date = getDateInZone(instant, timezone);
+  const daysAgo = countDaysBetween(date, today);
+  if (daysAgo <= 1) return formatDayAndTime(instant, timezone);
+  return daysAgo < 7 ? formatInstant(instant, timezone, 'dddd') : formatShortDate(date, today);
+}
+
 /** "Last updated today at 08:12." */
 export function formatLastUpdated(instant: Instant, timezone: string): string {
   const { daysAgo, date, time } = getDayAndTime(instant, timezone);

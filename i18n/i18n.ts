@@ -4,6 +4,7 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { finances } from './en/finances';
 import { home } from './en/home';
+import { notices } from './en/notices';
 import { onboarding } from './en/onboarding';
 import { privacy } from './en/privacy';
 import { properties } from './en/properties';
@@ -17,6 +18,7 @@ const english = {
   finances,
   home,
   onboarding,
+  notices,
   privacy,
   properties,
   settings,

@@ -1,6 +1,8 @@
 import { startCachePersistence } from './api/cachePersistence';
 import { startStatementPrefetch } from './finances/statementPrefetch';
 import { startIssuePrefetch } from './issues/issuePrefetch';
+import { startLiveUpdateListener } from './live-updates/liveUpdateListener';
+import { startNoticeReadListeners } from './notices/noticeReadListeners';
 import { startOutbox } from './outbox/outboxSender';
 import { startPropertyListeners } from './properties/propertyListeners';
 import { startLogoutRetries } from './session/pendingLogouts';
@@ -10,7 +12,9 @@ import type { StartListening } from './types';
 export function startListeners(startListening: StartListening): void {
   startCachePersistence(startListening);
   startIssuePrefetch(startListening);
+  startLiveUpdateListener(startListening);
   startLogoutRetries(startListening);
+  startNoticeReadListeners(startListening);
   startOutbox(startListening);
   startPropertyListeners(startListening);
   startSosListeners(startListening);

@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { reduceApiState } from './api/apiReducer';
 import { deviceStatusSlice } from './deviceStatusSlice';
+import { noticeReadsSlice } from './notices/noticeReadsSlice';
 import { onboardingSlice } from './onboardingSlice';
 import { draftsSlice } from './outbox/draftsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineReducers({
   deviceStatus: deviceStatusSlice.reducer,
   drafts: draftsSlice.reducer,
   onboarding: onboardingSlice.reducer,
+  noticeReads: noticeReadsSlice.reducer,
   outbox: outboxSlice.reducer,
   properties: propertiesSlice.reducer,
   push: pushSlice.reducer,

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { RowCard } from './Card';
 
-function Shimmer({ height, children }: { height: number; children: ReactNode }): ReactElement {
+export function Shimmer({ height, children }: { height: number; children: ReactNode }): ReactElement {
   const { field, border } = useThemeColors();
   return (
     <ContentLoader

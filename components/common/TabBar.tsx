@@ -6,14 +6,18 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_BADGE_COUNT = 99;
+
 interface TabLabelProps {
   label: string;
   icon: IconName;
   isFocused: boolean;
+  /** Shown on the icon when above 0. The tab's accessibility label must include it. */
+  badgeCount?: number;
 }
 
 /** The usual content of a tab's button: an icon, a label and the top indicator. */
-export function TabLabel({ label, icon, isFocused }: TabLabelProps): ReactElement {
+export function TabLabel({ label, icon, isFocused, badgeCount = 0 }: TabLabelProps): ReactElement {
   const color = isFocused ? 'primary' : 'muted';
   return (
     <View className="items-center gap-0.5 self-stretch">
@@ -22,6 +26,16 @@ export function TabLabel({ label, icon, isFocused }: TabLabelProps): ReactElemen
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
+      {badgeCount > 0 && (
+        <View
+          aria-hidden
+          className="absolute left-1/2 top-1.5 ml-0.5 min-w-[19px] items-center rounded-full border-2 border-surface bg-primary px-1"
+        >
+          <Text variant="caption" color="background" numberOfLines={1} maxFontSizeMultiplier={1}>
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

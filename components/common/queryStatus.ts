@@ -24,6 +24,6 @@ export function getVisibleData<Data>(query: Query<Data>): Data | undefined {
 }
 
 /** The items of every loaded page of an infinite query. */
-export function getPageItems<Item>(query: Query<{ pages: { items: Item[] }[] }>): Item[] {
+export function getPageItems<Item>(query: { currentData?: { pages: { items: Item[] }[] } }): Item[] {
   return query.currentData?.pages.flatMap(({ items }) => items) ?? [];
 }

@@ -9,6 +9,8 @@ import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { BalanceCardSkeleton } from '../finances/BalanceCard';
+import { LatestNotices } from '../notices/LatestNotices';
+import { useNoticeList } from '../notices/useNoticeList';
 import { HomeSosCard } from '../sos/HomeSosCard';
 import { HomeBalance } from './HomeBalance';
 import { HomeHeader } from './HomeHeader';
@@ -17,18 +19,20 @@ import { OtherArrears } from './OtherArrears';
 export function HomeScreen(): ReactElement {
   const property = useActiveProperty();
   const accountQuery = useGetAccountQuery(property.id);
+  const noticeList = useNoticeList();
   // Fetched here so that Finances opens offline even if it has never been visited.
   useListLeviesInfiniteQuery(property.id);
   useListStatementsInfiniteQuery(property.id);
 
   return (
     <Screen header={<HomeHeader />}>
-      <ScrollContent queries={[accountQuery]}>
+      <ScrollContent queries={[accountQuery, noticeList.query]}>
         <QueryState query={accountQuery} skeleton={<BalanceCardSkeleton />} isSection>
           {(account) => <HomeBalance account={account} />}
         </QueryState>
         <OtherArrears />
         <HomeSosCard />
+        <LatestNotices {...noticeList} />
       </ScrollContent>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { runTransaction, type BackOffice, type BackOfficePool } from '../../serv
 import { insertEstate, insertOccupancy, insertProperty, insertResident } from '../../server/dev/back-office/residents';
 import { HARBOUR_VIEW, WILLOW_CREEK } from './estates';
 import { seedFinances } from './finances';
+import { HARBOUR_VIEW_NOTICES, seedNotices, WILLOW_CREEK_NOTICES } from './notices';
 import { TEST_PASSWORD, TEST_RESIDENTS } from './testLogins';
 
 async function seedDatabase(backOffice: BackOffice): Promise<void> {
@@ -40,6 +41,9 @@ async function seedDatabase(backOffice: BackOffice): Promise<void> {
     monthlyLevyCents: 18_500,
     standing: 'credit',
   });
+
+  await seedNotices(backOffice, willowCreekId, WILLOW_CREEK_NOTICES);
+  await seedNotices(backOffice, harbourViewId, HARBOUR_VIEW_NOTICES);
 }
 
 export async function seedIfEmpty(backOffice: BackOfficePool): Promise<void> {

@@ -30,6 +30,7 @@ export const CAPTIVE_PORTAL: Fault = {
 export class NetworkProxy {
   /** Every request that the phone has sent, as `GET /levies?propertyId=…`. */
   readonly requests: string[] = [];
+  private readonly openRequests = new Map<ServerResponse, string>();
   private rules: FaultRule[] = [];
   private isConnected = true;
   private pathPrefix = '';
@@ -71,6 +72,11 @@ export class NetworkProxy {
     return this.requests.filter((requestLine) => pattern.test(requestLine)).length;
   }
 
+  /** Counts the requests whose response has not ended. */
+  countOpenRequests(pattern: RegExp) {
+    return [...this.openRequests.values()].filter((requestLine) => pattern.test(requestLine)).length;
+  }
+
   private takeFault(requestLine: string): Fault | undefined {
     if (!this.isConnected) return 'drop-request';
     const rule = this.rules.find(({ pattern, remainingCount }) => remainingCount > 0 && pattern.test(requestLine));
@@ -83,6 +89,8 @@ export class NetworkProxy {
     request.url = request.url.slice(this.pathPrefix.length);
     const requestLine = `${request.method} ${request.url}`;
     this.requests.push(requestLine);
+    this.openRequests.set(response, requestLine);
+    response.on('close', () => this.openRequests.delete(response));
     const fault = this.takeFault(requestLine);
 
     if (fault === 'drop-request') response.destroy();
