@@ -1,25 +1,22 @@
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 import type { Context } from './context';
 import { createErrorHandler } from './http/errorHandler';
 import { ProblemError } from './http/problems';
 import { createRequestLogger } from './http/requestLogger';
+import { createPageHeaderHandlers, setCommonHeaders } from './http/responseHeaders';
 import { routes } from './routes';
 
 export function createApp(context: Context): Express {
   const app = express();
-  app.set('etag', false);
+  app.disable('etag').disable('x-powered-by');
   app.set('trust proxy', context.config.TRUST_PROXY ?? false);
 
   app.use(createRequestLogger(context.logger));
-  app.use(helmet());
-  app.use((_request, response, next) => {
-    // React Native keeps its own HTTP cache on disk, which sign-out cannot clear.
-    response.setHeader('Cache-Control', 'no-store');
-    next();
-  });
+  app.use(setCommonHeaders);
 
-  for (const route of routes) app[route.spec.method](route.spec.path, route.createHandler(context));
+  for (const { spec, createHandler } of routes) {
+    app[spec.method](spec.path, ...createPageHeaderHandlers(spec), createHandler(context));
+  }
 
   app.use(() => {
     throw new ProblemError('not_found');

@@ -1,6 +1,9 @@
 import { DatabaseError } from 'pg';
 import pino, { type Logger } from 'pino';
 
+// One write for many lines. pino flushes the rest every second, and when the process exits.
+const BUFFERED_OUTPUT = { sync: false, minLength: 8192, periodicFlush: 1000 };
+
 /** PostgreSQL quotes row values in `message` and `detail`, so its errors are logged by code and constraint only. */
 function serializeError(error: unknown): object {
   if (error instanceof DatabaseError) {
@@ -12,7 +15,7 @@ function serializeError(error: unknown): object {
 /** Log an error as `{ error }`. Never log a name, email, token, resident's text or coordinate. */
 export function createLogger(
   level: string,
-  destination: pino.DestinationStream = pino.destination({ sync: false }),
+  destination: pino.DestinationStream = pino.destination(BUFFERED_OUTPUT),
 ): Logger {
   return pino({ level, base: undefined, serializers: { error: serializeError } }, destination);
 }

@@ -1,9 +1,9 @@
 import type { Request } from 'express';
-import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Sessions } from '../database/schema.generated';
 import { ProblemError } from '../http/problems';
-import { selectActiveOccupancies, type Occupancy } from '../properties/access';
+import { SESSION_OCCUPANCIES_SQL, type Occupancy } from '../properties/access';
 import type { TokenPair } from './schemas';
 import { computeSha256, createTokenPair } from './tokens';
 
@@ -67,21 +67,21 @@ export async function deleteSession(database: Database, refreshToken: string): P
     .execute();
 }
 
+type SessionRow = Omit<Session, 'residentId'> & { residentId: string | null; isCurrent: boolean };
+
+// Plain text, because it runs on every request and the query builder would compile it each time.
+const FIND_SESSION_SQL = `
+  SELECT id, resident_id AS "residentId", access_expires_at > now() AND expires_at > now() AS "isCurrent",
+    ${SESSION_OCCUPANCIES_SQL} AS occupancies
+  FROM sessions WHERE access_token_hash = $1`;
+
 /** Resolves the request's access token to its resident and their active occupancies, in one query. */
 export async function authenticateRequest(database: Database, request: Request): Promise<Session> {
   const accessToken = BEARER_TOKEN_PATTERN.exec(request.headers.authorization ?? '')?.[1];
   if (!accessToken) throw new ProblemError('invalid_token');
 
-  const session = await database
-    .selectFrom('sessions')
-    .select([
-      'id',
-      'resident_id as residentId',
-      sql<boolean>`access_expires_at > now() AND expires_at > now()`.as('isCurrent'),
-      selectActiveOccupancies(sql.ref('sessions.resident_id')).as('occupancies'),
-    ])
-    .where('access_token_hash', '=', computeSha256(accessToken))
-    .executeTakeFirst();
+  const query = CompiledQuery.raw(FIND_SESSION_SQL, [computeSha256(accessToken)]);
+  const [session] = (await database.executeQuery<SessionRow>(query)).rows;
 
   if (!session) throw new ProblemError('invalid_token');
   if (session.residentId === null) throw new ProblemError('account_deleted');

@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
 import { Client, Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../config';
+import { createPreparingPool } from './preparedStatements';
 import type { DB } from './schema.generated';
 
 export type Database = Kysely<DB>;
@@ -29,7 +30,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
 }
 
 export function createDatabase(pool: Pool): Database {
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool: createPreparingPool(pool) }) });
 }
 
 /** Runs `operation` in a transaction that triggers attribute to the resident (see is_resident_write). */

@@ -33,32 +33,21 @@ export async function listLevies(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Levy>> {
   const sortKey = parseCursor(cursor, dateSortKeySchema);
-  const levies = database
-    .selectFrom('levy_charges')
-    .select([
-      'id',
-      'property_id as propertyId',
-      'description',
-      'amount',
-      'paid_amount as paidAmount',
-      OUTSTANDING_AMOUNT.as('outstandingAmount'),
-      'due_date as dueDate',
-      deriveLevyStatus(getEstateDate(timezone)).as('status'),
-    ])
-    .where('property_id', '=', propertyId);
-  const paidLevies = levies
-    .where(sql<boolean>`NOT ${IS_UNPAID}`)
-    .where('due_date', '>=', historyStartDate)
-    .orderBy('due_date', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
+  const levies = sql`
+    SELECT id, property_id AS "propertyId", description, amount, paid_amount AS "paidAmount", due_date AS "dueDate",
+      ${OUTSTANDING_AMOUNT} AS "outstandingAmount", ${deriveLevyStatus(getEstateDate(timezone))} AS status
+    FROM levy_charges WHERE property_id = ${propertyId}`;
 
   // One statement for both groups, so that a levy paid meanwhile appears exactly once.
-  const { rows } = await (
-    sortKey
-      ? sql<Levy>`${paidLevies.where(sql<boolean>`(due_date, id) < (${sortKey[0]}, ${sortKey[1]})`)}`
-      : sql<Levy>`${levies.where(IS_UNPAID).orderBy('due_date').orderBy('id')} UNION ALL ${paidLevies}`
-  ).execute(database);
+  const { rows } = await sql<Levy>`
+    (${levies} AND ${sortKey ? sql`false` : IS_UNPAID} ORDER BY due_date, id)
+    UNION ALL (
+      ${levies} AND NOT ${IS_UNPAID} AND due_date >= ${historyStartDate}
+        AND ${sortKey ? sql`(due_date, id) < (${sortKey[0]}, ${sortKey[1]})` : sql`true`}
+      ORDER BY due_date DESC, id DESC
+      LIMIT ${limit + 1}
+    )
+  `.execute(database);
 
   const unpaidRows = rows.filter(({ status }) => status !== 'paid');
   const paidRows = rows.filter(({ status }) => status === 'paid');

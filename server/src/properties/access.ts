@@ -1,4 +1,3 @@
-import { sql, type Expression, type RawBuilder } from 'kysely';
 import { requireRecord } from '../http/problems';
 
 /** A resident's right to one property. Every access check goes through this module. */
@@ -14,20 +13,19 @@ interface OccupancyHolder {
   occupancies: Occupancy[];
 }
 
-export function selectActiveOccupancies(residentId: Expression<unknown>): RawBuilder<Occupancy[]> {
-  return sql`(
-    SELECT coalesce(json_agg(json_build_object(
-      'propertyId', properties.id,
-      'estateId', estates.id,
-      'timezone', estates.timezone,
-      'historyStartDate', coalesce(occupancies.history_start_date, '0001-01-01')
-    )), '[]')
-    FROM occupancies
-    JOIN properties ON properties.id = occupancies.property_id
-    JOIN estates ON estates.id = properties.estate_id
-    WHERE occupancies.resident_id = ${residentId} AND occupancies.active
-  )`;
-}
+/** A subquery for the Occupancy[] of a row of `sessions`. */
+export const SESSION_OCCUPANCIES_SQL = `(
+  SELECT coalesce(json_agg(json_build_object(
+    'propertyId', properties.id,
+    'estateId', estates.id,
+    'timezone', estates.timezone,
+    'historyStartDate', coalesce(occupancies.history_start_date, '0001-01-01')
+  )), '[]')
+  FROM occupancies
+  JOIN properties ON properties.id = occupancies.property_id
+  JOIN estates ON estates.id = properties.estate_id
+  WHERE occupancies.resident_id = sessions.resident_id AND occupancies.active
+)`;
 
 export function hasOccupancy({ occupancies }: OccupancyHolder, propertyId: string): boolean {
   return occupancies.some((occupancy) => occupancy.propertyId === propertyId);
