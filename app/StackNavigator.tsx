@@ -4,6 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { HowToPayScreen } from '@/components/finances/HowToPayScreen';
 import { StatementDetailScreen } from '@/components/finances/StatementDetailScreen';
+import { IssueDetailScreen } from '@/components/issues/IssueDetailScreen';
+import { ReportIssueScreen } from '@/components/issues/ReportIssueScreen';
 import { NoticeDetailScreen } from '@/components/notices/NoticeDetailScreen';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
 import { DataDeletedScreen } from '@/components/privacy/DataDeletedScreen';
@@ -40,6 +42,8 @@ export function StackNavigator({ phase }: { phase: NavigationPhase }): ReactElem
           <Stack.Screen name="HowToPay" component={HowToPayScreen} />
           <Stack.Screen name="StatementDetail" component={StatementDetailScreen} />
           <Stack.Screen name="NoticeDetail" component={NoticeDetailScreen} />
+          <Stack.Screen name="ReportIssue" component={ReportIssueScreen} />
+          <Stack.Screen name="IssueDetail" component={IssueDetailScreen} />
         </>
       )}
       {phase !== 'signedOut' && phase !== 'accountDeleted' && (

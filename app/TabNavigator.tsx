@@ -5,6 +5,7 @@ import type { IconName } from '@/components/common/Icon';
 import { TabBar, TabLabel } from '@/components/common/TabBar';
 import { FinancesScreen } from '@/components/finances/FinancesScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
+import { IssuesScreen } from '@/components/issues/IssuesScreen';
 import { NoticesScreen } from '@/components/notices/NoticesScreen';
 import { useNoticeList } from '@/components/notices/useNoticeList';
 import { SosTabIcon } from '@/components/sos/SosMark';
@@ -52,6 +53,11 @@ export function TabNavigator(): ReactElement {
           tabBarAccessibilityLabel: t('common.tabs.Sos'),
           tabBarIcon: ({ focused }) => <SosTabIcon isFocused={focused} />,
         }}
+      />
+      <Tab.Screen
+        name="Issues"
+        component={IssuesScreen}
+        options={createTabOptions(t('common.tabs.Issues'), 'construct-outline', 'construct')}
       />
       <Tab.Screen name="Notices" component={NoticesScreen} options={noticesOptions} />
     </Tab.Navigator>

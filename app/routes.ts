@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { IssueDetailParams } from '@/components/issues/detail/useIssueDetail';
+import type { ReportParams } from '@/components/issues/report/useReportForm';
 
 export type TabParamList = {
   Home: undefined;
   Finances: undefined;
   Sos: undefined;
+  Issues: undefined;
   Notices: undefined;
 };
 
@@ -21,6 +24,8 @@ export type StackParamList = {
   HowToPay: undefined;
   StatementDetail: { statementId: string };
   NoticeDetail: { noticeId: string };
+  ReportIssue: ReportParams;
+  IssueDetail: IssueDetailParams;
 };
 
 // Types `useNavigation()` in every component.

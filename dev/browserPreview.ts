@@ -21,9 +21,16 @@ function ignoreCollapsableWarning(): void {
   };
 }
 
+/** A phone's multiline input grows with its text, and a textarea does not. */
+function growMultilineInputs(): void {
+  const style = Object.assign(document.createElement('style'), { textContent: 'textarea { field-sizing: content }' });
+  document.head.append(style);
+}
+
 /** Makes libraries behave in a browser as they do on a phone. */
 export function configureBrowserPreview(): void {
   followSystemTheme();
+  growMultilineInputs();
   ignoreCollapsableWarning();
   // On by default on a phone. Without it, the controls of a hidden tab stay focusable.
   enableScreens();

@@ -4,6 +4,7 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { finances } from './en/finances';
 import { home } from './en/home';
+import { issues } from './en/issues';
 import { notices } from './en/notices';
 import { onboarding } from './en/onboarding';
 import { privacy } from './en/privacy';
@@ -19,6 +20,7 @@ const english = {
   home,
   onboarding,
   notices,
+  issues,
   privacy,
   properties,
   settings,

@@ -11,6 +11,8 @@ interface PermissionExplainerProps {
   allowLabel: string;
   /** The phone will not prompt again, so the main action opens its settings. */
   isBlocked?: boolean;
+  /** Offers the phone's settings beside the prompt. */
+  hasSettingsLink?: boolean;
   isBusy?: boolean;
   onAllow: () => void;
   onSkip: () => void;
@@ -20,6 +22,7 @@ interface PermissionExplainerProps {
 export function PermissionExplainer({
   allowLabel,
   isBlocked,
+  hasSettingsLink,
   isBusy,
   onAllow,
   onSkip,
@@ -28,14 +31,14 @@ export function PermissionExplainer({
   const { t } = useTranslation();
   return (
     <MessageState {...messageProps}>
-      {isBlocked ? (
+      {!isBlocked && <Button label={allowLabel} isBusy={isBusy} onPress={onAllow} />}
+      {(isBlocked || hasSettingsLink) && (
         <Button
           label={t('common.permission.openSettings')}
           icon="settings-outline"
+          variant={isBlocked ? 'primary' : 'secondary'}
           onPress={() => void Linking.openSettings()}
         />
-      ) : (
-        <Button label={allowLabel} isBusy={isBusy} onPress={onAllow} />
       )}
       <Button label={t('common.permission.notNow')} variant="plain" onPress={onSkip} />
     </MessageState>

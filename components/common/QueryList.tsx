@@ -9,7 +9,7 @@ import { StaleDataBanner } from './StaleDataBanner';
 import { useContentStyle } from './useContentStyle';
 import { useRefreshControl } from './useRefreshControl';
 
-interface ListQuery extends Query<unknown> {
+export interface ListQuery extends Query<unknown> {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   fetchNextPage?: () => unknown;

@@ -13,6 +13,7 @@ import { Text } from '../common/Text';
 import { ValueRow } from '../common/ValueRow';
 import { LevyProgress } from './LevyProgress';
 import { LEVY_TONES } from './levyStatus';
+import { QueryChargeButton } from './QueryChargeButton';
 
 export function LevySheet({ levy, onClose }: { levy: Schemas['Levy']; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ export function LevySheet({ levy, onClose }: { levy: Schemas['Levy']; onClose: (
       </View>
       <View className="gap-2.5">
         {levy.status !== 'paid' && <Button label={t('finances.payment.title')} onPress={openHowToPay} />}
+        <QueryChargeButton charge={{ ...levy, date: levy.dueDate }} onPress={onClose} />
         <Button label={t('common.close')} variant="plain" onPress={onClose} />
       </View>
     </Sheet>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useActiveProperty } from '@/hooks/useActiveProperty';
 import type { Schemas } from '@/services/api/types';
 import { formatDate } from '@/utils/dates';
@@ -8,7 +7,12 @@ import { formatMoney, getAmountSign } from '@/utils/money';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
 
-export function StatementLineRow({ line }: { line: Schemas['StatementLine'] }): ReactElement {
+interface StatementLineRowProps {
+  line: Schemas['StatementLine'];
+  onPress: () => void;
+}
+
+export function StatementLineRow({ line, onPress }: StatementLineRowProps): ReactElement {
   const { t } = useTranslation();
   const { currency } = useActiveProperty().estate;
   const date = formatDate(line.date, 'D MMM');
@@ -16,25 +20,22 @@ export function StatementLineRow({ line }: { line: Schemas['StatementLine'] }): 
   const balance = formatMoney(line.runningBalance, currency);
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('finances.statement.lineLabel', { description: line.description, date, amount, balance })}
-    >
-      <ListRow
-        title={line.description}
-        detail={date}
-        trailing={
-          <>
-            <Text variant="strong" color={getAmountSign(line.amount) < 0 ? 'primary' : 'text'} isTabular>
-              {amount}
-            </Text>
-            <Text variant="detail" color="muted" isTabular className="-mt-0.5">
-              {balance}
-            </Text>
-          </>
-        }
-      />
-    </View>
+    <ListRow
+      accessibilityLabel={t('finances.statement.lineLabel', { description: line.description, date, amount, balance })}
+      onPress={onPress}
+      hasChevron={false}
+      title={line.description}
+      detail={date}
+      trailing={
+        <>
+          <Text variant="strong" color={getAmountSign(line.amount) < 0 ? 'primary' : 'text'} isTabular>
+            {amount}
+          </Text>
+          <Text variant="detail" color="muted" isTabular className="-mt-0.5">
+            {balance}
+          </Text>
+        </>
+      }
+    />
   );
 }

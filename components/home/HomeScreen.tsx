@@ -9,6 +9,8 @@ import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { BalanceCardSkeleton } from '../finances/BalanceCard';
+import { HomeIssueTiles } from '../issues/HomeIssueTiles';
+import { useIssueLists } from '../issues/useIssueLists';
 import { LatestNotices } from '../notices/LatestNotices';
 import { useNoticeList } from '../notices/useNoticeList';
 import { HomeSosCard } from '../sos/HomeSosCard';
@@ -20,17 +22,19 @@ export function HomeScreen(): ReactElement {
   const property = useActiveProperty();
   const accountQuery = useGetAccountQuery(property.id);
   const noticeList = useNoticeList();
+  const openIssues = useIssueLists().open;
   // Fetched here so that Finances opens offline even if it has never been visited.
   useListLeviesInfiniteQuery(property.id);
   useListStatementsInfiniteQuery(property.id);
 
   return (
     <Screen header={<HomeHeader />}>
-      <ScrollContent queries={[accountQuery, noticeList.query]}>
+      <ScrollContent queries={[accountQuery, openIssues.query, noticeList.query]}>
         <QueryState query={accountQuery} skeleton={<BalanceCardSkeleton />} isSection>
           {(account) => <HomeBalance account={account} />}
         </QueryState>
         <OtherArrears />
+        <HomeIssueTiles openCount={openIssues.count} />
         <HomeSosCard />
         <LatestNotices {...noticeList} />
       </ScrollContent>

@@ -2,6 +2,7 @@ import { runTransaction, type BackOffice, type BackOfficePool } from '../../serv
 import { insertEstate, insertOccupancy, insertProperty, insertResident } from '../../server/dev/back-office/residents';
 import { HARBOUR_VIEW, WILLOW_CREEK } from './estates';
 import { seedFinances } from './finances';
+import { seedIssues } from './issues';
 import { HARBOUR_VIEW_NOTICES, seedNotices, WILLOW_CREEK_NOTICES } from './notices';
 import { TEST_PASSWORD, TEST_RESIDENTS } from './testLogins';
 
@@ -44,6 +45,8 @@ async function seedDatabase(backOffice: BackOffice): Promise<void> {
 
   await seedNotices(backOffice, willowCreekId, WILLOW_CREEK_NOTICES);
   await seedNotices(backOffice, harbourViewId, HARBOUR_VIEW_NOTICES);
+  await seedIssues(backOffice, { residentId: thandiId, propertyId: unit14Id });
+  await seedIssues(backOffice, { residentId: pieterId, propertyId: unit27Id }, ['in_progress', 'closed']);
 }
 
 export async function seedIfEmpty(backOffice: BackOfficePool): Promise<void> {

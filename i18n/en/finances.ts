@@ -41,6 +41,9 @@ export const finances = {
     payments: 'Payments',
     transactions: 'Transactions',
     noTransactions: 'There were no transactions in this period.',
+    lineDate: 'Date',
+    lineAmount: 'Amount',
+    lineBalance: 'Balance after this',
     lineLabel: '{{description}}, {{date}}, {{amount}}. Balance {{balance}}',
     discrepancy: {
       higher: 'The closing balance is {{amount}} more than these transactions add up to. Ask your estate office why.',

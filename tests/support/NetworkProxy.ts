@@ -9,6 +9,10 @@ export type Fault =
   | 'drop-request'
   /** The server handles the request, but its response is lost. */
   | 'drop-response'
+  /** No fault: it lets a later rule apply to a later request. */
+  | 'forward'
+  /** The request reaches the server once the promise resolves. */
+  | Promise<void>
   /** No response ever arrives. */
   | 'hang'
   /** The proxy answers in the server's place. */
@@ -64,6 +68,13 @@ export class NetworkProxy {
     this.rules.push({ pattern, fault, remainingCount: count });
   }
 
+  /** Holds the next request that matches `pattern`, and returns the function that releases it. */
+  holdRequest(pattern: RegExp) {
+    let releaseRequest = () => {};
+    this.injectFault(pattern, new Promise<void>((resolve) => (releaseRequest = resolve)), 1);
+    return releaseRequest;
+  }
+
   clearFaults() {
     this.rules = [];
   }
@@ -94,6 +105,7 @@ export class NetworkProxy {
     const fault = this.takeFault(requestLine);
 
     if (fault === 'drop-request') response.destroy();
+    else if (fault instanceof Promise) void fault.then(() => this.forwardRequest(request, response, false));
     else if (typeof fault === 'object') response.writeHead(fault.status, fault.headers).end(fault.body);
     else if (fault !== 'hang') this.forwardRequest(request, response, fault === 'drop-response');
   }

@@ -1,0 +1,110 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { expireSession } from '../../server/tests/support/databaseOwner';
+import { createResident } from '../../server/tests/support/fixtures';
+import { findHome, pressButton, pressTab, submitSignIn } from '../support/actions';
+import { backOffice, databaseOwner } from '../support/database';
+import {
+  arrangeIssuesTab,
+  fillReport,
+  POST_COMMENT,
+  POST_ISSUE,
+  POST_PHOTO,
+  sendComment,
+  sendReport,
+  skipBackoffUntil,
+  waitForEmptyOutbox,
+  waitForStoredIssues,
+} from './issueActions';
+
+it('sends both photos after the app is killed, its cache directory cleared and its files moved', async () => {
+  const { resident, phone } = await arrangeIssuesTab();
+  phone.setAirplaneMode(true);
+  await sendReport(phone, 'Leak', [100, 200]);
+
+  phone.photoLibrary.clearCacheDirectory();
+  // With no file URI in storage, the document directory's location cannot matter.
+  expect(await phone.dumpStorage()).not.toContain('blob:');
+  phone.restartApp();
+  phone.setAirplaneMode(false);
+
+  await waitForEmptyOutbox(phone);
+  await waitForStoredIssues(resident, [{ photoSizes: ['100x60', '200x60'] }]);
+});
+
+it('stores 1 issue, 3 photos and 1 comment when Send is tapped twice and responses are lost', async () => {
+  const { resident, phone } = await arrangeIssuesTab();
+  phone.network.injectFault(POST_ISSUE, 'drop-response', 1);
+  phone.network.injectFault(POST_PHOTO, 'forward', 1);
+  phone.network.injectFault(POST_PHOTO, 'drop-response', 1);
+  phone.network.injectFault(POST_COMMENT, 'drop-response', 1);
+  await fillReport(phone, 'Leak', [100, 200, 300]);
+  const sendButton = await screen.findByRole('button', { name: 'Send report', disabled: false });
+
+  fireEvent.press(sendButton);
+  fireEvent.press(sendButton);
+  await sendComment('Please hurry.');
+
+  await skipBackoffUntil(phone, () => phone.network.countRequests(POST_COMMENT) === 2);
+  await waitForEmptyOutbox(phone);
+  await waitForStoredIssues(resident, [{ photoSizes: ['100x60', '200x60', '300x60'], comments: ['Please hurry.'] }]);
+  expect(phone.network.countRequests(POST_PHOTO)).toBe(4);
+});
+
+it('sends a report that was submitted during an upload next, with no further action', async () => {
+  const { resident, phone } = await arrangeIssuesTab();
+  const releaseUpload = phone.network.holdRequest(POST_PHOTO);
+  await sendReport(phone, 'Report A', [100, 200]);
+  await screen.findByText('Sending photo 1 of 2');
+  await pressButton('Back');
+  await sendReport(phone, 'Report B');
+  expect(phone.network.countRequests(POST_ISSUE)).toBe(1);
+
+  releaseUpload();
+
+  await waitForStoredIssues(resident, [{ title: 'Report A', photoSizes: ['100x60', '200x60'] }, { title: 'Report B' }]);
+});
+
+it("neither shows nor sends an expired session's report as the next resident, and sends it when its own returns", async () => {
+  const { resident, phone } = await arrangeIssuesTab();
+  const otherResident = await createResident(backOffice, {
+    propertyId: resident.propertyId,
+    estateId: resident.estateId,
+  });
+  phone.setAirplaneMode(true);
+  await sendReport(phone, 'Leak', [100]);
+  await expireSession(databaseOwner, resident.residentId);
+  phone.setAirplaneMode(false);
+
+  await submitSignIn(otherResident);
+  await findHome();
+  await pressTab('Issues');
+  await screen.findByText('No open issues');
+  await expireSession(databaseOwner, otherResident.residentId);
+  phone.setForeground(false);
+  phone.setForeground(true);
+  await submitSignIn(resident);
+
+  await waitForStoredIssues(resident, [{ title: 'Leak', photoSizes: ['100x60'] }]);
+  await waitForStoredIssues(otherResident, []);
+});
+
+it('leaves no photo on the phone once the report has arrived', async () => {
+  const { phone } = await arrangeIssuesTab();
+
+  await sendReport(phone, 'Leak', [100, 200]);
+
+  await waitFor(() => expect([...phone.fileStorage.files.keys()]).toEqual([]));
+  expect(phone.photoLibrary.countTemporaryFiles()).toBe(0);
+});
+
+it('keeps a delivered report in the list when the list cannot be fetched again', async () => {
+  const { phone } = await arrangeIssuesTab();
+  phone.network.injectFault(/^GET \/issues/, 'drop-request');
+
+  await sendReport(phone, 'Leak');
+  await waitForEmptyOutbox(phone);
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Leak' })).toHaveTextContent(/No\. \d+.*Submitted/);
+  expect(screen.getByRole('tab', { name: 'Open · 1' })).toBeOnTheScreen();
+});
