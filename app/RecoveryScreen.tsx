@@ -8,11 +8,14 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { ToastHost } from '@/components/common/ToastHost';
 import { SecurityContactOffer } from '@/components/sos/SecurityContactOffer';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSecurityContact } from '@/store/sos/securityContactSlice';
 
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
+  const hasSecurityContact = useAppSelector(selectSecurityContact) !== undefined;
   return (
-    <Screen>
+    <Screen footer={hasSecurityContact && <SecurityContactOffer />}>
       <ScrollContent>
         <MessageState
           picture={<EstateIllustration />}
@@ -21,7 +24,6 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactElem
         >
           <Button label={t('common.tryAgain')} onPress={() => resetErrorBoundary()} />
         </MessageState>
-        <SecurityContactOffer />
       </ScrollContent>
       <ToastHost />
     </Screen>

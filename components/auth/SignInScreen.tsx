@@ -40,12 +40,11 @@ export function SignInScreen(): ReactElement {
         {endReason === 'expired' && (
           <Banner isAlert tone="info" icon="time-outline" message={t('auth.sessionExpired')} />
         )}
-        {securityContact?.hasUnsentAlert && <SecurityContactOffer />}
+        <SecurityContactOffer />
         <SignInForm />
         <Text variant="detail" color="muted" className="grow pt-2 text-center">
           {t('auth.forgotPassword')}
         </Text>
-        {!securityContact?.hasUnsentAlert && <SecurityContactOffer />}
       </FormContent>
     </Screen>
   );

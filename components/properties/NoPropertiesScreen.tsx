@@ -8,6 +8,7 @@ import { EstateIllustration } from '../common/illustrations/EstateIllustration';
 import { MessageState } from '../common/MessageState';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
+import { SecurityContactOffer } from '../sos/SecurityContactOffer';
 import { YourDataCard } from '../privacy/YourDataCard';
 import { SignOutButton } from '../settings/SignOutButton';
 
@@ -25,6 +26,7 @@ export function NoPropertiesScreen(): ReactElement {
   return (
     <Screen>
       <ScrollContent queries={[propertiesQuery]}>
+        <SecurityContactOffer />
         <MessageState
           picture={<EstateIllustration />}
           title={t('properties.none.title')}

@@ -5,7 +5,7 @@ import { useActiveProperty } from '@/hooks/useActiveProperty';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatPropertyName } from '@/i18n/propertyLabels';
 import { selectProperties } from '@/store/properties/propertySelectors';
-import { isCallMainAction, type SosStatus } from '@/store/sos/sosSelectors';
+import { isCallMainAction, isSosClosed, type SosStatus } from '@/store/sos/sosSelectors';
 import { Banner } from '../common/Banner';
 import { Message } from '../common/MessageState';
 import { AlertActions } from './AlertActions';
@@ -34,8 +34,9 @@ export function AlertStatusView({ status }: { status: SosStatus }): ReactElement
           message={presentation.message}
         />
       </View>
-      {/* It keeps this position in every state, so it is in view on a small phone and never moves under a finger. */}
+      {/* Above the details in every state, so that it is in view on a small phone. */}
       <CallSecurityButton phoneNumber={property.estate.securityPhone} isMainAction={isCallMainAction(status)} />
+      {isSosClosed(status) && <AlertActions status={status} />}
       {property.id !== activeProperty.id && (
         <Banner
           tone="info"
@@ -46,8 +47,8 @@ export function AlertStatusView({ status }: { status: SosStatus }): ReactElement
         />
       )}
       {alert && <AlertTimeline alert={alert} timezone={property.estate.timezone} />}
-      {phase !== 'withdrawn' && <AlertLocationCard status={status} />}
-      <AlertActions status={status} />
+      {phase !== 'withdrawn' && phase !== 'refused' && <AlertLocationCard status={status} />}
+      {!isSosClosed(status) && <AlertActions status={status} />}
     </>
   );
 }

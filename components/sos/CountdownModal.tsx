@@ -57,16 +57,16 @@ export function CountdownModal({ countdown }: { countdown: Countdown }): ReactEl
         onAccessibilityEscape={cancelCountdown}
       >
         <GradientFill name="sos" />
-        {/* Cancel is outside the scroll view, so no text size can push it off the screen. */}
-        <ScrollView tabIndex={0} contentContainerClassName="grow items-center justify-evenly gap-3 py-3">
-          <View className="gap-1">
+        <View className="flex-1 items-center justify-evenly gap-3 py-3">
+          {/* Only this text scrolls, so no text size can push the ring or Cancel off the screen. */}
+          <ScrollView tabIndex={0} className="grow-0" contentContainerClassName="gap-1">
             <Text role="heading" variant="title" color="inverse" maxFontSizeMultiplier={1.3} className="text-center">
               {t('sos.countdown.title')}
             </Text>
             <Text variant="rowTitle" color="inverse" maxFontSizeMultiplier={1.5} className="text-center">
               {property && formatPropertyName(property)}
             </Text>
-          </View>
+          </ScrollView>
           <CountdownRing
             remainingSeconds={remainingSeconds}
             diameter={Math.min(MAX_RING_DIAMETER, (height * RING_HEIGHT_RATIO) / Math.sqrt(fontScale))}
@@ -77,7 +77,7 @@ export function CountdownModal({ countdown }: { countdown: Countdown }): ReactEl
               {t(`sos.countdown.${getLocationLabelKey(countdown)}`)}
             </Text>
           </View>
-        </ScrollView>
+        </View>
         <Touchable
           onPress={cancelCountdown}
           className="min-h-[68px] items-center justify-center rounded-full bg-inverse px-5 py-2"

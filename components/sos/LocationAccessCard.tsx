@@ -30,6 +30,7 @@ export function LocationAccessAction(): ReactElement | null {
       label={t(isBlocked ? 'common.permission.openSettings' : 'sos.location.allow')}
       variant="secondary"
       size="small"
+      className="mt-1"
       onPress={() => void (isBlocked ? Linking.openSettings() : dispatch(requestLocationPermission()))}
     />
   );

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { endOccupancy } from '../../server/dev/back-office/residents';
 import { acknowledgeSosAlert, findActiveSosAlertId, resolveSosAlert } from '../../server/dev/back-office/sos';
 import { expireSession } from '../../server/tests/support/databaseOwner';
 import { addOccupancy, createResident } from '../../server/tests/support/fixtures';
@@ -139,15 +140,31 @@ test('Cancel is visible at 320 pt with text doubled', async ({ page, backOffice 
   await page.setViewportSize({ width: 320, height: 568 });
 
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
 });
 
 test('session expired with an unsent alert', async ({ page, backOffice, databaseOwner }) => {
   const resident = await createResident(backOffice);
   await signInToHome(page, resident);
-  await expireSession(databaseOwner, resident.residentId);
+  const advanceTime = await freezeTime(page);
   await pressButton(page, HOME_SOS_CARD);
+  await expireSession(databaseOwner, resident.residentId);
+  await advanceTime(5000);
   await waitForText(page, 'Your SOS alert was not sent');
   await captureScreen(page, 'sos/session-expired');
+});
+
+test('access ended during the countdown', async ({ page, backOffice }) => {
+  const resident = await createResident(backOffice);
+  await addOccupancy(backOffice, resident.residentId, { unitLabel: 'Flat 3B' });
+  await signInToHome(page, resident, 'Unit 14');
+  const advanceTime = await freezeTime(page);
+  await pressButton(page, HOME_SOS_CARD);
+  await endOccupancy(backOffice, resident);
+  await advanceTime(5000);
+  await pressButton(page, 'OK');
+  await pressButton(page, /Your alert was not sent/);
+  await captureScreen(page, 'sos/refused');
 });
 
 test('onboarding', async ({ page, backOffice }) => {
@@ -165,8 +182,8 @@ test('recovery screen', async ({ page, backOffice }) => {
   // React logs the error that the boundary catches.
   await page.addInitScript(() => (console.error = () => undefined));
   await signInToHome(page, await createResident(backOffice));
-  await page.route(/\/account$/, (route) =>
-    route.fulfill({ json: { balance: {} }, headers: { 'access-control-allow-origin': '*' } }),
+  await page.route(/\/me$/, (route) =>
+    route.fulfill({ json: { fullName: 404 }, headers: { 'access-control-allow-origin': '*' } }),
   );
   await page.reload();
   await waitForText(page, 'Something went wrong');

@@ -3,12 +3,12 @@ export const onboarding = {
   skip: 'Skip',
   location: {
     title: 'Help security find you',
-    message: 'If you ever press SOS, we send security your location. Gatehouse never uses it for anything else.',
+    message: 'If you ever press SOS, we send security your location. We never use it for anything else.',
     allow: 'Allow location',
   },
   notifications: {
     title: 'Know when it matters',
-    message: 'Hear when security responds, a statement or notice arrives, a levy is due or a repair moves along.',
+    message: 'Hear from security, and about statements, due dates, notices and your reports.',
     allow: 'Allow notifications',
   },
 } as const;

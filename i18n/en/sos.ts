@@ -36,13 +36,13 @@ export const sos = {
       title: 'Your alert is not cancelled yet',
       message: 'Security still thinks you need help. We try again every 10 seconds, but only while the app is open.',
     },
-    resolved: { title: 'Your alert is resolved', message: 'Security has closed it. Still need help? Send a new one.' },
+    resolved: { title: 'Your alert is resolved', message: 'Still need help? Send a new alert.' },
     cancelled: { title: 'Alert cancelled', message: "We've told security that you're safe." },
     withdrawn: { title: 'Alert cancelled', message: "We've stopped sending it." },
     withdrawing: {
       title: 'Alert cancelled',
       message:
-        "We've stopped sending it. If it did reach security, we'll tell them once you're online with the app open.",
+        "We've stopped sending it. If it did reach security, we'll tell them when you're back online. Keep the app open until then.",
     },
   },
   staleStatus: "We can't check for updates right now.",

@@ -24,13 +24,10 @@ function selectExpectedContact(state: RootState): SecurityContact | undefined {
 
   const unsentPropertyId = (selectCountdown(state) ?? selectSosQueue(state).request)?.propertyId;
   const property = properties.find(({ id }) => id === unsentPropertyId) ?? selectActiveProperty(state) ?? properties[0];
-  return (
-    property && {
-      estateName: property.estate.name,
-      phoneNumber: property.estate.securityPhone,
-      hasUnsentAlert: selectHasUnsentSos(state),
-    }
-  );
+  const hasUnsentAlert = selectHasUnsentSos(state);
+  // A resident whose last occupancy ended before their alert was delivered still needs the number.
+  if (!property) return hasUnsentAlert ? selectSecurityContact(state) : undefined;
+  return { estateName: property.estate.name, phoneNumber: property.estate.securityPhone, hasUnsentAlert };
 }
 
 export function startSecurityContactListeners(startListening: StartListening): void {

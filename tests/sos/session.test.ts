@@ -1,14 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { endOccupancy } from '../../server/dev/back-office/residents';
 import { expireSession } from '../../server/tests/support/databaseOwner';
 import { createResident } from '../../server/tests/support/fixtures';
 import { pressButton, pressTab, submitSignIn } from '../support/actions';
 import { backOffice, databaseOwner } from '../support/database';
 import {
+  advanceClock,
   arrangeQueuedAlert,
   arrangeResident,
   CALL_SECURITY,
   HOME_SOS_CARD,
   listAlerts,
+  startCountdown,
   waitForAlerts,
 } from './sosScenario';
 
@@ -36,12 +39,22 @@ test('offers "Call security" on Sign-in after the session expires, also after an
 });
 
 test('says on Sign-in that nothing was sent when the session expires during the countdown', async () => {
-  const { resident } = await arrangeResident();
-  await expireSession(databaseOwner, resident.residentId);
+  const { resident, phone } = await arrangeResident();
+  await startCountdown();
 
-  await pressButton(HOME_SOS_CARD);
+  await expireSession(databaseOwner, resident.residentId);
+  await advanceClock(phone, 5000);
 
   expect(await screen.findByText(UNSENT_ALERT_MESSAGE)).toBeOnTheScreen();
+});
+
+test('says that a queued alert was not sent when the last occupancy has ended', async () => {
+  const { resident, phone } = await arrangeQueuedAlert();
+  await endOccupancy(backOffice, resident);
+
+  phone.setAirplaneMode(false);
+
+  expect(await screen.findByText(UNSENT_ALERT_MESSAGE, { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('sends a queued alert when its resident signs in again', async () => {
