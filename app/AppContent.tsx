@@ -7,6 +7,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ToastHost } from '@/components/common/ToastHost';
 import { AccessEndedSheet } from '@/components/properties/AccessEndedSheet';
+import { PushBanner } from '@/components/push/PushBanner';
 import { SosHost } from '@/components/sos/SosHost';
 import { FONT_ASSETS } from '@/theme/fonts';
 import { RootNavigation } from './RootNavigation';
@@ -31,6 +32,7 @@ export function AppContent(): ReactElement | null {
       <RootNavigation />
       <AccessEndedSheet />
       <SosHost />
+      <PushBanner />
       <ToastHost />
     </View>
   );

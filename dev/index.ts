@@ -34,6 +34,10 @@ const apiUrl = getApiUrl();
 if (isBrowser) configureBrowserPreview();
 
 const pushGateway = new FakePushGateway('undetermined');
+pushGateway.connect(apiUrl);
+// For the JavaScript console: fakePush.emitScriptedMessage('notice').
+Object.assign(globalThis, { fakePush: pushGateway });
+
 const device: DeviceServices = { ...createPhoneServices(apiUrl), pushGateway };
 
 // A phone needs the root component registered synchronously.

@@ -3,6 +3,7 @@ import { api } from './api/api';
 import { monitorDeviceStatus } from './deviceStatusSlice';
 import { startListeners } from './listeners';
 import { restoreOnboarding } from './onboardingSlice';
+import { subscribeToPushMessages } from './push/pushMessages';
 import { rootReducer } from './rootReducer';
 import type { Services } from './services';
 import { launchCompleted } from './session/sessionSlice';
@@ -31,6 +32,7 @@ export function createStore(services: Services): AppStore {
   function launch(): () => void {
     startListeners(listeners.startListening);
     const stopMonitoring = store.dispatch(monitorDeviceStatus());
+    const unsubscribeFromPush = store.dispatch(subscribeToPushMessages());
     // If the phone's storage cannot be read, the app opens on Sign-in with the system theme.
     const restorations = [restoreTheme(), restoreOnboarding(), restoreSecurityContact(), restoreSession()];
     void Promise.allSettled(restorations.map((restoration) => store.dispatch(restoration))).then(() =>
@@ -38,6 +40,7 @@ export function createStore(services: Services): AppStore {
     );
     return () => {
       stopMonitoring();
+      unsubscribeFromPush();
       listeners.clearListeners();
     };
   }

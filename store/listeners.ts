@@ -5,16 +5,20 @@ import { startLiveUpdateListener } from './live-updates/liveUpdateListener';
 import { startNoticeReadListeners } from './notices/noticeReadListeners';
 import { startOutbox } from './outbox/outboxSender';
 import { startPropertyListeners } from './properties/propertyListeners';
+import { startDeviceRegistration } from './push/deviceRegistration';
+import { startNotificationOpening } from './push/pushMessages';
 import { startLogoutRetries } from './session/pendingLogouts';
 import { startSosListeners } from './sos/sosListeners';
 import type { StartListening } from './types';
 
 export function startListeners(startListening: StartListening): void {
   startCachePersistence(startListening);
+  startDeviceRegistration(startListening);
   startIssuePrefetch(startListening);
   startLiveUpdateListener(startListening);
   startLogoutRetries(startListening);
   startNoticeReadListeners(startListening);
+  startNotificationOpening(startListening);
   startOutbox(startListening);
   startPropertyListeners(startListening);
   startSosListeners(startListening);

@@ -18,6 +18,7 @@ export const SHADOWS = {
   primary: '0 6px 14px rgba(11, 107, 88, 0.22)',
   sos: '0 6px 14px rgba(207, 18, 89, 0.25)',
   raised: '0 1px 3px rgba(21, 33, 29, 0.14)',
+  floating: '0 8px 28px rgba(0, 0, 0, 0.22)',
   tabBar: '0 -4px 16px rgba(21, 33, 29, 0.07)',
 };
 

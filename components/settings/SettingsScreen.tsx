@@ -9,6 +9,7 @@ import { Text } from '../common/Text';
 import { YourDataCard } from '../privacy/YourDataCard';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
+import { NotificationSettings } from './NotificationSettings';
 import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen(): ReactElement {
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollContent queries={[residentQuery]}>
         <AccountSection resident={residentQuery.currentData} />
         <AppearanceSection />
+        <NotificationSettings />
         <SectionHeader title={t('privacy.yourData')} />
         <YourDataCard />
         <SignOutButton />

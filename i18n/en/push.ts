@@ -11,7 +11,7 @@ export const push = {
     reminderDetail: '3 days before and on the day',
     sosDetail: "These can't be turned off",
     alwaysOn: 'Always on',
-    unsynced: "Saved on this phone. It takes effect once you're connected.",
+    unsynced: 'Saved on this phone. It takes effect once we can reach your estate.',
     saveFailed: "We couldn't save that on this phone. Free up some space and try again.",
   },
   permission: {
@@ -26,7 +26,8 @@ export const push = {
       action: 'Open phone settings',
     },
   },
-  banner: { dismiss: 'Dismiss notification', openHint: 'Opens it' },
+  banner: { dismiss: 'Dismiss notification', label: 'Notification: {{title}}. {{body}}' },
   propertyGone: 'That notification is for a property you no longer have access to.',
-  propertySwitched: 'Switched to {{unitLabel}}, {{estateName}}',
+  propertySwitched: 'Switched to {{unitLabel}}',
+  openFailed: "We couldn't open that notification. Check your connection.",
 } as const;

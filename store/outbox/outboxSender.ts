@@ -1,4 +1,4 @@
-import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { isAnyOf } from '@reduxjs/toolkit';
 import { getApiFailure } from '@/services/api/apiFailure';
 import type { OutboxItem } from '@/services/outbox/outboxItem';
 import { decideRetry, type RetryDecision } from '@/services/outbox/retryPolicy';
@@ -7,6 +7,7 @@ import { appForegrounded, connectionRestored, selectIsOnline } from '../deviceSt
 import { occupanciesEnded } from '../properties/propertiesSlice';
 import { startSessionTask } from '../session/sessionTasks';
 import type { ListenerApi, RootState, StartListening } from '../types';
+import { waitForDelay } from '../waitForDelay';
 import { reportDraftRemoved, selectReportDrafts } from './draftsSlice';
 import { commitChange, restoreOutbox } from './outboxPersistence';
 import {
@@ -24,17 +25,6 @@ const isSendTrigger = isAnyOf(submissionStored, itemRetried, itemRemoved, appFor
 
 function selectSendableItem(state: RootState): OutboxItem | undefined {
   return selectIsOnline(state) ? selectNextItem(state) : undefined;
-}
-
-/** Resolves after `delayMs`, or at the first action that `endsDelay` accepts. Unlike RTK's `delay`, it clears its timer. */
-async function waitForDelay(
-  { condition }: ListenerApi,
-  delayMs: number,
-  endsDelay: (action: UnknownAction) => boolean = () => false,
-): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, delayMs)));
-  await Promise.race([timeout, condition(endsDelay)]).finally(() => clearTimeout(timer));
 }
 
 async function applyDecision(listenerApi: ListenerApi, item: OutboxItem, decision: RetryDecision): Promise<void> {

@@ -1,6 +1,26 @@
 import type { PermissionState } from '@/services/device/permissions';
+import { getResidentPath } from '@/services/storage/residentStorage';
+import { createStoredValue, type StoredValue } from '@/services/storage/storedValues';
+import { requireResidentId } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
-import { permissionRead } from './pushSlice';
+import {
+  permissionRead,
+  preferencesChanged,
+  selectNotificationPreferences,
+  type NotificationPreferences,
+} from './pushSlice';
+
+export function getStoredPreferences(residentId: string): StoredValue<NotificationPreferences> {
+  return createStoredValue(getResidentPath(residentId, 'notificationPreferences'));
+}
+
+/** Applies at once, and reaches the server when it can. Rejects when the phone's storage is full. */
+export function changeNotificationPreferences(changes: Partial<NotificationPreferences>): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(preferencesChanged(changes));
+    return getStoredPreferences(requireResidentId(getState())).save(selectNotificationPreferences(getState()));
+  };
+}
 
 /** Reads the permission without prompting. */
 export function readNotificationPermission(): AppThunk<Promise<PermissionState>> {
