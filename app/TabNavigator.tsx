@@ -11,6 +11,7 @@ import { useNoticeList } from '@/components/notices/useNoticeList';
 import { SosTabIcon } from '@/components/sos/SosMark';
 import { SosScreen } from '@/components/sos/SosScreen';
 import type { TabParamList } from './routes';
+import { usePushNavigation } from './usePushNavigation';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -30,6 +31,7 @@ function createTabOptions(
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  usePushNavigation();
   const { unreadCount } = useNoticeList();
   const noticesOptions = createTabOptions(t('common.tabs.Notices'), 'megaphone-outline', 'megaphone', unreadCount);
   if (unreadCount > 0) noticesOptions.tabBarAccessibilityLabel = t('notices.tabWithUnread', { count: unreadCount });

@@ -86,7 +86,7 @@ export function PushBanner(): ReactElement | null {
     .onStart(() => dispatch(bannerDismissed()));
   return (
     <GestureDetector gesture={swipeUp}>
-      <Animated.View style={[{ position: 'absolute', top: insets.top + 6, left: 12, right: 12 }, slideStyle]}>
+      <Animated.View style={[{ position: 'absolute', top: insets.top + 2, left: 12, right: 12 }, slideStyle]}>
         <MessageCard message={message} />
       </Animated.View>
     </GestureDetector>

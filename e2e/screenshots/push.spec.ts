@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { FakePushGateway } from '../../dev/stand-ins/FakePushGateway';
-import type { PushKind } from '../../services/device/pushMessage';
 import { insertIssue } from '../../server/dev/back-office/issues';
 import { insertNotice } from '../../server/dev/back-office/notices';
+import type { PushKind } from '../../services/device/pushMessage';
 import { injectFault, pressButton, signInToHome, waitForText } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { createExtremeResident, createOrdinaryResident } from '../support/residents';

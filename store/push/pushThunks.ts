@@ -11,7 +11,7 @@ import {
 } from './pushSlice';
 
 export function getStoredPreferences(residentId: string): StoredValue<NotificationPreferences> {
-  return createStoredValue(getResidentPath(residentId, 'notificationPreferences'));
+  return createStoredValue(getResidentPath(residentId, 'pushPreferences'));
 }
 
 /** Applies at once, and reaches the server when it can. Rejects when the phone's storage is full. */
