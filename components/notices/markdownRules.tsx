@@ -1,8 +1,9 @@
-import { Platform, Text as NativeText, ScrollView, View, type TextStyle } from 'react-native';
+import { Platform, Text as NativeText, View, type TextStyle } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 import { t } from '@/i18n/i18n';
 import { Text, type TextVariant } from '../common/Text';
 import { MarkdownLink } from './MarkdownLink';
+import { MarkdownTable } from './MarkdownTable';
 
 const MONOSPACE: TextStyle = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), fontSize: 14 };
 
@@ -46,9 +47,14 @@ function getListMarker(item: ASTNode, list: ASTNode | undefined): string {
   return list?.type === 'ordered_list' ? `${Number(list.attributes.start ?? 1) + item.index}.` : '•';
 }
 
+function countColumns(table: ASTNode): number {
+  const headerRow = table.children[0]?.children[0];
+  return headerRow?.children.length ?? 1;
+}
+
 const renderHeading = createBlockRule('-mb-1 mt-2');
 const renderList = createBlockRule('gap-1.5');
-const renderTableCell = createBlockRule('w-[104px] grow px-3 py-2.5');
+const renderTableCell = createBlockRule('flex-1 px-3 py-2.5');
 
 const renderCodeBlock: RenderFunction = (node) => (
   <View key={node.key} className="rounded-2xl bg-field p-3.5">
@@ -85,11 +91,9 @@ export const MARKDOWN_RULES: RenderRules = {
   ),
 
   table: (node, children) => (
-    <View key={node.key} className="overflow-hidden rounded-2xl border border-border">
-      <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
-        <View className="grow">{children}</View>
-      </ScrollView>
-    </View>
+    <MarkdownTable key={node.key} columnCount={countColumns(node)}>
+      {children}
+    </MarkdownTable>
   ),
   thead: createBlockRule('-mt-px bg-field'),
   tbody: createBlockRule(''),

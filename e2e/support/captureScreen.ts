@@ -16,6 +16,16 @@ function waitForFrames(page: Page, frameCount: number) {
   }, frameCount);
 }
 
+// The preview occasionally misses a media change that coincides with a render, so the change is repeated.
+function switchColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  return expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await waitForFrames(page, 2);
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0, { timeout: 2_000 });
+  }).toPass();
+}
+
 async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
@@ -29,8 +39,7 @@ async function findSeriousViolations(page: Page) {
 export async function captureScreen(page: Page, name: string) {
   const devTools = await page.context().newCDPSession(page);
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect(page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
+    await switchColorScheme(page, colorScheme);
     for (const { viewport, insets } of PHONES) {
       await page.setViewportSize(viewport);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
