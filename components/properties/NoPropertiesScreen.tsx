@@ -8,9 +8,9 @@ import { EstateIllustration } from '../common/illustrations/EstateIllustration';
 import { MessageState } from '../common/MessageState';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
-import { SecurityContactOffer } from '../sos/SecurityContactOffer';
 import { YourDataCard } from '../privacy/YourDataCard';
 import { SignOutButton } from '../settings/SignOutButton';
+import { SecurityContactOffer } from '../sos/SecurityContactOffer';
 
 export function NoPropertiesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -187,5 +187,7 @@ test('recovery screen', async ({ page, backOffice }) => {
   );
   await page.reload();
   await waitForText(page, 'Something went wrong');
+  // In a browser the stack navigator sets the page's height in --vh, and stops updating it once it has unmounted.
+  await page.evaluate(() => document.documentElement.style.setProperty('--vh', '1vh'));
   await captureScreen(page, 'sos/recovery');
 });

@@ -6,14 +6,12 @@ jest.mock('expo-location');
 const COORDS = { latitude: -26, longitude: 28, accuracy: null, altitude: 0, altitudeAccuracy: 0, heading: 0, speed: 0 };
 
 test('reports servicesOff when the permission is granted but location is switched off', async () => {
-  jest
-    .mocked(Location.getForegroundPermissionsAsync)
-    .mockResolvedValue({
-      granted: true,
-      canAskAgain: true,
-      expires: 'never',
-      status: Location.PermissionStatus.GRANTED,
-    });
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({
+    granted: true,
+    canAskAgain: true,
+    expires: 'never',
+    status: Location.PermissionStatus.GRANTED,
+  });
   jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
 
   expect(await createSystemLocationProvider().getAvailability()).toBe('servicesOff');

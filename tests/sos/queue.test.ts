@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { endOccupancy } from '../../server/dev/back-office/residents';
 import { addOccupancy } from '../../server/tests/support/fixtures';
-import { pressTab, waitUntilStored } from '../support/actions';
+import { POST_PHOTO, sendReport } from '../issues/issueActions';
+import { pressButton, pressTab, waitUntilStored } from '../support/actions';
 import { backOffice } from '../support/database';
 import { CAPTIVE_PORTAL } from '../support/NetworkProxy';
 import {
@@ -41,6 +42,20 @@ test('is offline for 20 retries, 10 s apart, then delivers once', async () => {
   const alerts = await listAlerts(resident);
   expect(alerts).toHaveLength(1);
   expect(await security.countNotifications(alerts[0].id)).toBe(1);
+});
+
+test('is sent while a photo upload hangs', async () => {
+  const { phone } = await arrangeResident();
+  phone.network.injectFault(POST_PHOTO, 'hang');
+  await pressTab('Issues');
+  await sendReport(phone, 'Broken gate', [80]);
+  await waitFor(() => expect(phone.network.countRequests(POST_PHOTO)).toBe(1));
+  await pressButton('Back');
+  await pressTab('SOS');
+
+  await triggerSos(phone, 'SOS, alert estate security');
+
+  expect(await findStatus('Alert sent')).toBeOnTheScreen();
 });
 
 test('retries at once when the connection returns', async () => {
