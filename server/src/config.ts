@@ -9,6 +9,7 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(1, 65535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be a pino log level').default('info'),
+  SHUTDOWN_TIMEOUT_SECONDS: createIntegerSchema(1, 600).default(25),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUST_PROXY: createIntegerSchema(1, 10).optional(),

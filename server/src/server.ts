@@ -1,13 +1,11 @@
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
-import http from 'node:http';
-import https from 'node:https';
-import { promisify } from 'node:util';
 import type { Express } from 'express';
 import { createApp } from './app';
 import type { Config } from './config';
 import { closeContext, createContext, type Context } from './context';
 import { assertDatabaseReachable } from './database/connection';
+import { assertDatabaseMigrated } from './database/migrations';
+import { closeHttpServer, createHttpServer, startListening } from './http/httpServer';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
 import type { PushSender } from './push/pushSender';
@@ -20,23 +18,28 @@ export interface ServerOptions {
   pushSender?: PushSender;
 }
 
-function createHttpServer({ TLS_CERT_FILE, TLS_KEY_FILE }: Config, app: Express): http.Server {
-  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return http.createServer(app);
-  return https.createServer({ cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }, app);
+/** A client retries a request that this interrupts, and JobRecovery releases the jobs. */
+function scheduleForcedExit({ config, logger }: Context): void {
+  setTimeout(() => {
+    logger.error({ timeoutSeconds: config.SHUTDOWN_TIMEOUT_SECONDS }, 'shutdown timed out');
+    process.exit(1);
+  }, config.SHUTDOWN_TIMEOUT_SECONDS * 1000).unref();
 }
 
 /** Serves the API and runs jobs until SIGINT or SIGTERM, then finishes the requests and jobs in flight. */
 export async function runServer({ config, wrapApp = (app) => app, pushSender }: ServerOptions): Promise<void> {
   await assertDatabaseReachable(config.DATABASE_URL);
+  await assertDatabaseMigrated(config.DATABASE_URL);
   const logger = createLogger(config.LOG_LEVEL);
   const context = createContext(config, logger, pushSender);
+  const server = createHttpServer(config, wrapApp(createApp(context), context));
   const worker = await startWorker(context);
-
-  const server = createHttpServer(config, wrapApp(createApp(context), context)).listen(config.PORT, config.HOST);
-  await once(server, 'listening');
+  await startListening(server, config);
   logger.info({ host: config.HOST, port: config.PORT }, 'listening');
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  await Promise.all([promisify(server.close.bind(server))(), context.eventHub.close(), worker.stop()]);
+  logger.info('shutting down');
+  scheduleForcedExit(context);
+  await Promise.all([closeHttpServer(server), context.eventHub.close(), worker.stop()]);
   await closeContext(context);
 }

@@ -4,7 +4,7 @@ import { DatabaseError } from 'pg';
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
 // pg reports socket failures and pool timeouts as plain errors.
 const CONNECTION_FAILURE_PATTERN =
-  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|Connection terminated|timeout exceeded when trying to connect|not queryable/;
+  /E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|connect ENOENT|Connection terminated|timeout exceeded when trying to connect|not queryable/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');

@@ -1,7 +1,14 @@
+import { STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { isDatabaseUnavailable } from '../database/errors';
-import { PROBLEM_TYPES, ProblemError } from './problems';
+import { PROBLEM_TYPES, ProblemError, type ProblemCode } from './problems';
+
+const PROBLEM_CODES_BY_NODE_CODE: Partial<Record<string, ProblemCode>> = {
+  ERR_HTTP_REQUEST_TIMEOUT: 'request_timeout',
+  HPE_HEADER_OVERFLOW: 'headers_too_large',
+};
 
 /** Express and its body parsers report a client's fault as an error with a 4xx `status`. */
 function getClientErrorStatus(error: unknown): number | undefined {
@@ -32,4 +39,20 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (details.retryAfterSeconds) response.setHeader('Retry-After', details.retryAfterSeconds);
     response.status(status).type('application/problem+json').json({ title, status, code, errors: details.errors });
   };
+}
+
+/** Answers a request that Node rejects itself, for which there is a socket but no response object. */
+export function handleClientError(error: NodeJS.ErrnoException, socket: Duplex): void {
+  const code = PROBLEM_CODES_BY_NODE_CODE[error.code ?? ''] ?? 'malformed_request';
+  const { status, title } = PROBLEM_TYPES[code];
+  const body = JSON.stringify({ title, status, code });
+  const headerLines = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Content-Type: application/problem+json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+    'Cache-Control: no-store',
+    'Connection: close',
+  ];
+  if (socket.writable) socket.write(`${headerLines.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -1,6 +1,7 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { problemSchema } from './problems';
-import { JSON_BODY_FORMAT, type Route, type RouteSpec } from './route';
+import { JSON_BODY_FORMAT } from './requestBody';
+import type { Route, RouteSpec } from './route';
 
 function describeSuccess(spec: RouteSpec): RouteConfig['responses'] {
   const { result, responseContentType, streamMessage, isIdempotentCreate } = spec;
@@ -15,6 +16,14 @@ function describeSuccess(spec: RouteSpec): RouteConfig['responses'] {
   return {
     200: { description: 'A repeated request: the existing record', content },
     201: { description: 'Created', content },
+  };
+}
+
+function describeError({ responseContentType, body }: RouteSpec): RouteConfig['responses'] {
+  // A submitted form is shown again with its error.
+  const page = responseContentType === 'text/html' && body && { 'text/html': { schema: { type: 'string' as const } } };
+  return {
+    default: { description: 'Error', content: { 'application/problem+json': { schema: problemSchema }, ...page } },
   };
 }
 
@@ -33,7 +42,7 @@ function describeRoute({ spec, isPublic }: Route): RouteConfig {
     },
     responses: {
       ...describeSuccess(spec),
-      default: { description: 'Error', content: { 'application/problem+json': { schema: problemSchema } } },
+      ...describeError(spec),
     },
   };
 }

@@ -8,6 +8,7 @@ export const PROBLEM_TYPES = {
   invalid_token: { status: 401, title: 'The token is missing, unknown or expired' },
   account_deleted: { status: 401, title: 'The account has been deleted' },
   not_found: { status: 404, title: 'The record does not exist or is not visible to this resident' },
+  request_timeout: { status: 408, title: 'The request did not arrive in time' },
   issue_status_conflict: { status: 409, title: "The issue's current status does not allow this change" },
   photo_limit_reached: { status: 409, title: 'The issue already has 5 photos' },
   photo_too_large: { status: 413, title: 'The photo exceeds 10 MB or 50 megapixels' },
@@ -15,6 +16,7 @@ export const PROBLEM_TYPES = {
   photo_corrupt: { status: 422, title: 'The JPEG is truncated or corrupt' },
   payload_too_large: { status: 413, title: 'The request body exceeds the size limit' },
   rate_limited: { status: 429, title: 'Too many requests' },
+  headers_too_large: { status: 431, title: 'The URL and headers exceed the size limit' },
   internal_error: { status: 500, title: 'Unexpected server error' },
   service_unavailable: { status: 503, title: 'The database is unavailable' },
 } as const;

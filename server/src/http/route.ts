@@ -1,21 +1,10 @@
-import { promisify } from 'node:util';
-import express, { type Request, type RequestHandler, type Response } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import type { z } from 'zod';
 import { consumeWriteAllowance } from '../auth/rateLimits';
 import { authenticateRequest, type Session } from '../auth/sessions';
 import type { Context } from '../context';
+import { JSON_BODY_FORMAT, readBody, type BodyFormat } from './requestBody';
 import { parseInput, parseParams } from './validation';
-
-export interface BodyFormat {
-  contentType: string;
-  /** Fills `request.body`. It runs after authentication. */
-  parse: (request: Request, response: Response) => Promise<void>;
-}
-
-export const JSON_BODY_FORMAT: BodyFormat = {
-  contentType: 'application/json',
-  parse: promisify(express.json({ limit: '64kb' })),
-};
 
 type ObjectSchema<Output> = z.ZodObject & z.ZodType<Output>;
 
@@ -69,7 +58,7 @@ async function runRoute<Params, Query, Body, Result, Extra>(
   // Where a schema is absent, its type parameter is `unknown` and the value is undefined.
   const params = (definition.params && parseParams(definition.params, request.params)) as Params;
   const query = (definition.query && parseInput(definition.query, request.query)) as Query;
-  if (definition.body) await (definition.bodyFormat ?? JSON_BODY_FORMAT).parse(request, response);
+  if (definition.body) await readBody(definition.bodyFormat ?? JSON_BODY_FORMAT, request, response);
   const body = (definition.body && parseInput(definition.body, request.body ?? {})) as Body;
 
   const result = await definition.handle({ ...dependencies, params, query, body, request, response });

@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import multer, { MulterError } from 'multer';
 import { ProblemError } from '../http/problems';
-import type { BodyFormat } from '../http/route';
+import type { BodyFormat } from '../http/requestBody';
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 const MAX_OVERHEAD_BYTES = 64 * 1024;
@@ -13,11 +13,9 @@ const parseMultipart = promisify(
 /** Multipart with one file, whose bytes become the body's `photo`. */
 export const PHOTO_BODY_FORMAT: BodyFormat = {
   contentType: 'multipart/form-data',
+  maxBytes: MAX_PHOTO_BYTES + MAX_OVERHEAD_BYTES,
+  oversizeCode: 'photo_too_large',
   parse: async (request, response) => {
-    // multer reads the whole body before it reports a limit.
-    const declaredBytes = Number(request.headers['content-length']);
-    if (declaredBytes > MAX_PHOTO_BYTES + MAX_OVERHEAD_BYTES) throw new ProblemError('photo_too_large');
-
     await parseMultipart(request, response).catch((error: unknown) => {
       const isTooLarge = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE';
       throw new ProblemError(isTooLarge ? 'photo_too_large' : 'malformed_request');

@@ -4,7 +4,8 @@ import { verifyCredentials } from '../auth/credentials';
 import { credentialsSchema } from '../auth/schemas';
 import { convertToProblem } from '../http/errorHandler';
 import { PROBLEM_TYPES, type ProblemCode } from '../http/problems';
-import { definePublicRoute, type BodyFormat, type Route } from '../http/route';
+import { MAX_TEXT_BODY_BYTES, type BodyFormat } from '../http/requestBody';
+import { definePublicRoute, type Route } from '../http/route';
 import { parseInput } from '../http/validation';
 import { renderFormPage, renderReceiptPage } from './pageTemplates';
 import { requestDeletion } from './queries';
@@ -12,7 +13,8 @@ import { deleteAccountFormSchema } from './schemas';
 
 const FORM_BODY_FORMAT: BodyFormat = {
   contentType: 'application/x-www-form-urlencoded',
-  parse: promisify(express.urlencoded({ limit: '64kb' })),
+  maxBytes: MAX_TEXT_BODY_BYTES,
+  parse: promisify(express.urlencoded({ limit: MAX_TEXT_BODY_BYTES })),
 };
 
 const ERROR_MESSAGES: Partial<Record<ProblemCode, string>> = {
