@@ -23,11 +23,15 @@ function isHealthy(url: string) {
   );
 }
 
-/** Runs the dev entry point as a child process on a free loopback port. */
-export async function startServerProcess(databaseUrl: string, environment: NodeJS.ProcessEnv = {}) {
+/** Runs the server as a child process on a free loopback port. */
+export async function startServerProcess(
+  databaseUrl: string,
+  environment: NodeJS.ProcessEnv = {},
+  entryPoint = 'dev/main.ts',
+) {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPoint], {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,

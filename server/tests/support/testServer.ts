@@ -5,13 +5,14 @@ import { connectBackOffice } from '../../dev/back-office/connection';
 import { createApp } from '../../src/app';
 import { parseConfig } from '../../src/config';
 import { closeContext, createContext } from '../../src/context';
+import { createHttpServer } from '../../src/http/httpServer';
 import { createLogger } from '../../src/logger';
 import { connectDatabaseOwner } from './databaseOwner';
 import { createResident, type ResidentOptions } from './fixtures';
 
 export const databaseUrl = inject('databaseUrl');
 export const context = createContext(parseConfig({ DATABASE_URL: databaseUrl }), createLogger('error'));
-export const server = createApp(context).listen(0, '127.0.0.1');
+export const server = createHttpServer(context.config, createApp(context)).listen(0, '127.0.0.1');
 
 /** Staff's connection, limited to the back office's grants. */
 export const backOffice = connectBackOffice(databaseUrl);
