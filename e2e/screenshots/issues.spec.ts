@@ -147,6 +147,22 @@ test('outbox states', async ({ page, backOffice }) => {
   await captureScreen(page, 'issues-discard');
 });
 
+test('a refused photo', async ({ page, backOffice }) => {
+  await signInToHome(page, await createResident(backOffice));
+  await pressTab(page, 'Issues');
+  const headers = { 'access-control-allow-origin': '*', 'content-type': 'application/problem+json' };
+  const json = { code: 'photo_corrupt' };
+  await page.route(/photos$/, (route) => route.fulfill({ status: 422, headers, json }), { times: 1 });
+  await sendReport(page, 'Street light out', 'Electrical', [
+    await renderPicture('gate'),
+    await renderPicture('streetLight'),
+  ]);
+  await waitForText(page, 'Sent without 1 photo');
+  await captureScreen(page, 'issue-photo-refused');
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'report-photos-only');
+});
+
 test('long text and five photos', async ({ page, backOffice }) => {
   const resident = await createExtremeResident(backOffice);
   const issueId = await insertIssue(backOffice, {

@@ -108,3 +108,21 @@ it('keeps a delivered report in the list when the list cannot be fetched again',
   expect(await screen.findByRole('button', { name: 'Leak' })).toHaveTextContent(/No\. \d+.*Submitted/);
   expect(screen.getByRole('tab', { name: 'Open · 1' })).toBeOnTheScreen();
 });
+
+it('leaves nothing of a report on the phone after a sign-out during its upload', async () => {
+  const { resident, phone } = await arrangeIssuesTab();
+  const releaseUpload = phone.network.holdRequest(POST_PHOTO);
+  await sendReport(phone, 'Leak', [100, 200]);
+  await screen.findByText('Sending photo 1 of 2');
+  await pressButton('Back');
+  await pressTab('Home');
+  await pressButton('Settings');
+
+  await pressButton('Sign out');
+  await pressButton('Discard and sign out');
+  releaseUpload();
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  await waitFor(async () => expect(await phone.dumpStorage()).not.toContain(resident.residentId));
+  expect(phone.network.countRequests(POST_PHOTO)).toBe(1);
+});

@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { endOccupancy } from '../../server/dev/back-office/residents';
 import { addOccupancy } from '../../server/tests/support/fixtures';
 import { fillField, pressButton, pressTab } from '../support/actions';
 import { backOffice } from '../support/database';
 import {
+  addPhotos,
   arrangeIssuesTab,
   fillReport,
   POST_COMMENT,
   POST_ISSUE,
+  POST_PHOTO,
   sendComment,
   sendReport,
   skipBackoffUntil,
@@ -129,4 +131,40 @@ it('keeps the form open and sends nothing when the report cannot be stored', asy
   } finally {
     jest.mocked(AsyncStorage.setItem).mockImplementation(storeEntry);
   }
+});
+
+it('adds a replacement for a refused photo to the issue that the office already has', async () => {
+  const { resident, phone } = await arrangeIssuesTab();
+  phone.network.injectFault(POST_PHOTO, { status: 413 }, 1);
+  await sendReport(phone, 'Leak', [100]);
+
+  await pressButton('Edit');
+  await addPhotos(phone, [200]);
+  await pressButton('Send photos');
+
+  await waitForStoredIssues(resident, [{ photoSizes: ['200x60'] }]);
+});
+
+it('sends again after Retry-After, and uses no attempt for a 429', async () => {
+  const { resident, phone } = await arrangeIssuesTab();
+  phone.network.injectFault(POST_ISSUE, { status: 429, headers: { 'retry-after': '1' } }, 5);
+
+  await sendReport(phone, 'Leak');
+
+  await waitForStoredIssues(resident, [{ title: 'Leak' }]);
+});
+
+it('uses no attempt for requests that are cut off by going offline', async () => {
+  const { resident, phone } = await arrangeIssuesTab();
+  phone.network.injectFault(POST_ISSUE, 'hang', 5);
+  await sendReport(phone, 'Leak');
+
+  for (const requestCount of [1, 2, 3, 4, 5]) {
+    await waitFor(() => expect(phone.network.countRequests(POST_ISSUE)).toBe(requestCount));
+    phone.setAirplaneMode(true);
+    await screen.findByText('Queued');
+    phone.setAirplaneMode(false);
+  }
+
+  await waitForStoredIssues(resident, [{ title: 'Leak' }]);
 });
