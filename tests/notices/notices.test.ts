@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { deleteNotice } from '../../server/dev/back-office/notices';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createScriptedMessage } from '@/dev/stand-ins/scriptedMessages';
+import { deleteNotice, insertNotice } from '../../server/dev/back-office/notices';
 import { pressButton, waitUntilStored } from '../support/actions';
 import { backOffice } from '../support/database';
 import { arrangeNotices, countStoredReads, findRowTitles, openNotice, openNoticesTab } from './noticeScenario';
@@ -55,6 +56,18 @@ it('opens a notice offline that was never opened online', async () => {
   await openNotice('Water off');
 
   expect(screen.getByText('nine')).toBeOnTheScreen();
+});
+
+it('opens a notice that is in no cached list', async () => {
+  const { phone, resident } = await arrangeNotices();
+  const { estateId, propertyId } = resident;
+  await screen.findByText('No notices right now');
+  phone.network.injectFault(/^GET \/estates\//, { status: 500 });
+  const recordId = await insertNotice(backOffice, { estateId, title: 'Water off', bodyMarkdown: 'From **nine**' });
+
+  act(() => phone.pushGateway.openMessage(createScriptedMessage({ kind: 'notice', recordId, estateId, propertyId })));
+
+  expect(await screen.findByText('nine')).toBeOnTheScreen();
 });
 
 it('keeps a notice read across a restart offline', async () => {
