@@ -25,6 +25,15 @@ it('ends the session on the server', async () => {
   await waitFor(async () => expect(await countRows('sessions', residentId)).toBe(0));
 });
 
+it('unregisters the device', async () => {
+  const { residentId } = await arrangeSettings();
+  await waitFor(async () => expect(await countRows('device_tokens', residentId)).toBe(1));
+
+  await signOutFromSettings();
+
+  await waitFor(async () => expect(await countRows('device_tokens', residentId)).toBe(0));
+});
+
 describe('without a connection', () => {
   async function arrangeOfflineSignOut() {
     const resident = await arrangeSettings();

@@ -1,8 +1,12 @@
 import { unzipSync } from 'fflate';
-import { expect, it } from 'vitest';
+import type { KyselyPlugin } from 'kysely';
+import supertest from 'supertest';
+import { expect, it, onTestFinished } from 'vitest';
 import { insertLevyCharge, insertStatement, setBalance } from '../../dev/back-office/finances';
 import { endOccupancy } from '../../dev/back-office/residents';
-import { backOffice, createSignedInResident, type SignedInResident } from '../support/testServer';
+import { createApp } from '../../src/app';
+import { createLogger } from '../../src/logger';
+import { backOffice, context, createSignedInResident, type SignedInResident } from '../support/testServer';
 import { listResidentTables } from './catalog';
 import { createPopulatedResident } from './populatedResident';
 
@@ -94,4 +98,19 @@ it('explains every record file in README.txt', async () => {
 
   const recordFileNames = Object.keys(files).flatMap((name) => name.match(/\w+\.json$/) ?? []);
   expect(String(files['README.txt']).match(/\w+\.json/g)?.sort()).toEqual(recordFileNames.sort());
+});
+
+it('fails the download when a photo is gone by the time it is read', async () => {
+  const { accessToken } = await createPopulatedResident();
+  const missingContentPlugin: KyselyPlugin = {
+    transformQuery: ({ node }) => node,
+    transformResult: async ({ result }) => ({ ...result, rows: result.rows.filter((row) => !('content' in row)) }),
+  };
+  const database = context.database.withPlugin(missingContentPlugin);
+  const server = createApp({ ...context, database, logger: createLogger('silent') }).listen(0, '127.0.0.1');
+  onTestFinished(() => void server.close());
+
+  const download = supertest(server).get('/me/export').auth(accessToken, { type: 'bearer' }).responseType('blob');
+
+  await expect(download).rejects.toThrow(/aborted|socket hang up/);
 });
