@@ -2,6 +2,7 @@ import { recordDeletionRequest } from '../../server/dev/back-office/privacy';
 import { createResident } from '../../server/tests/support/fixtures';
 import { injectFault, pressButton, signInToHome, waitForText } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
+import { fillReport } from '../support/issueActions';
 import { createExtremeResident } from '../support/residents';
 import { test } from '../support/test';
 
@@ -20,6 +21,20 @@ test('settings and sign-out', async ({ page, backOffice }) => {
   await pressButton(page, 'Sign out');
   await waitForText(page, 'Sign out?');
   await captureScreen(page, 'settings/sign-out');
+});
+
+test('sign-out with an unsent report', async ({ page, backOffice }) => {
+  await signInToHome(page, await createResident(backOffice));
+  await injectFault(page, /^\/issues$/, 'no-connection');
+  await pressButton(page, 'Report an issue');
+  await fillReport(page, 'Leak under the kitchen sink');
+  await pressButton(page, 'Send report');
+  await waitForText(page, 'Your report');
+  await page.reload();
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await waitForText(page, 'Not everything has been sent');
+  await captureScreen(page, 'settings/sign-out-unsent');
 });
 
 test('extreme settings, offline, with a pending request', async ({ page, backOffice }) => {

@@ -13,15 +13,14 @@ async function addProperty(residentId: string, unitLabel: string, balance: strin
   await insertNotice(backOffice, { estateId, title: `Notice for ${unitLabel}` });
 }
 
-/** Visits Home, Issues and Notices, and returns to Home. Each query fails unless exactly one element matches. */
-async function readPropertyData() {
-  const balance = (await screen.findByText(/^R (111|222)\.00$/)).props.children;
+/** Visits Home, Issues and Notices, and returns to Home. Each query fails if both properties' data is shown. */
+async function expectPropertyData(unitLabel: string, balance: string) {
+  expect(await screen.findByText(/^R (111|222)\.00$/)).toHaveTextContent(`R ${balance}`);
   await pressTab(/^Issues/);
-  const issue = (await screen.findByText(/^Issue of/)).props.children;
+  expect(await screen.findByText(/^Issue of/)).toHaveTextContent(`Issue of ${unitLabel}`);
   await pressTab(/^Notices/);
-  const notice = (await screen.findByText(/^Notice for/)).props.children;
+  expect(await screen.findByText(/^Notice for/)).toHaveTextContent(`Notice for ${unitLabel}`);
   await pressTab('Home');
-  return [balance, issue, notice];
 }
 
 test("Acceptance check 2, switching property: balance, issues and notices change to B's", async () => {
@@ -29,12 +28,12 @@ test("Acceptance check 2, switching property: balance, issues and notices change
   await addProperty(resident.residentId, 'Unit A', '111.00');
   await addProperty(resident.residentId, 'Unit B', '222.00');
   await signInToHome(resident, { unitLabel: 'Unit A' });
-  expect(await readPropertyData()).toEqual(['R 111.00', 'Issue of Unit A', 'Notice for Unit A']);
+  await expectPropertyData('Unit A', '111.00');
 
   await pressButton('Settings');
   await pressButton(/^Switch property/);
   await pressButton(/^Unit B$/);
 
   await findHome('Unit B');
-  expect(await readPropertyData()).toEqual(['R 222.00', 'Issue of Unit B', 'Notice for Unit B']);
+  await expectPropertyData('Unit B', '222.00');
 });

@@ -18,7 +18,7 @@ import type { Phone } from '../support/phone';
 import { arrangeSettings, signOutFromSettings } from './deletionScenario';
 
 /** A preference of the phone, not of a resident. */
-const PHONE_KEYS = ['onboardingComplete'];
+const PHONE_KEYS = ['isOnboardingComplete'];
 
 async function saveFiles({ shareSheet }: Phone) {
   await openStatement();
