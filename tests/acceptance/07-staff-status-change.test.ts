@@ -14,5 +14,5 @@ test('Acceptance check 7, staff status change: a push arrives and the timeline s
   const banner = await findBanner();
   expect(banner).toHaveTextContent(/Your issue is in progressGate motor stuck/);
   fireEvent.press(banner);
-  expect(await screen.findByLabelText(/In progress.*Current step/)).toBeOnTheScreen();
+  expect(await screen.findByHintText('Current step')).toHaveTextContent('In progress');
 });
