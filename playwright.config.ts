@@ -22,6 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'bench', testDir: 'e2e/bench', timeout: 600_000, use: { reducedMotion: 'reduce' } },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { reducedMotion: 'reduce' } },
   ],
 });
