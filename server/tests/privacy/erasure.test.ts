@@ -130,7 +130,9 @@ it("treats a deleted resident's credentials like any unknown ones", async () => 
   const resident = await createSignedInResident();
   await deleteResident(resident);
 
-  const response = await createClient().post('/auth/login').send({ email: resident.email, password: resident.password });
+  const response = await createClient()
+    .post('/auth/login')
+    .send({ email: resident.email, password: resident.password });
 
   expect(response.body.code).toBe('invalid_credentials');
 });

@@ -97,7 +97,11 @@ it('explains every record file in README.txt', async () => {
   const { files } = await downloadExport(await createSignedInResident());
 
   const recordFileNames = Object.keys(files).flatMap((name) => name.match(/\w+\.json$/) ?? []);
-  expect(String(files['README.txt']).match(/\w+\.json/g)?.sort()).toEqual(recordFileNames.sort());
+  expect(
+    String(files['README.txt'])
+      .match(/\w+\.json/g)
+      ?.sort(),
+  ).toEqual(recordFileNames.sort());
 });
 
 it('fails the download when a photo is gone by the time it is read', async () => {

@@ -23,12 +23,22 @@ function createUniqueValues() {
 type UniqueValues = ReturnType<typeof createUniqueValues>;
 
 async function reportIssue({ client, propertyId }: SignedInResident, values: UniqueValues) {
-  const fields = { locationType: 'unit', category: 'other', title: values.issueTitle, description: values.issueDescription };
-  const { body: issue } = await client.post('/issues').send({ clientId: randomUUID(), propertyId, ...fields }).expect(201);
+  const fields = {
+    locationType: 'unit',
+    category: 'other',
+    title: values.issueTitle,
+    description: values.issueDescription,
+  };
+  const { body: issue } = await client
+    .post('/issues')
+    .send({ clientId: randomUUID(), propertyId, ...fields })
+    .expect(201);
   await client.post(`/issues/${issue.id}/comments`).send({ clientId: randomUUID(), text: values.comment }).expect(201);
   await addStaffComment(backOffice, issue.id, values.staffComment);
 
-  const noise = await sharp(randomBytes(32 * 32 * 3), { raw: { width: 32, height: 32, channels: 3 } }).jpeg().toBuffer();
+  const noise = await sharp(randomBytes(32 * 32 * 3), { raw: { width: 32, height: 32, channels: 3 } })
+    .jpeg()
+    .toBuffer();
   const { body: photo } = await client
     .post(`/issues/${issue.id}/photos`)
     .field('clientId', randomUUID())
@@ -51,7 +61,10 @@ export async function populateResident(resident: SignedInResident, values = crea
   const { client, residentId, propertyId, estateId, email } = resident;
   const { issueId, photoContent } = await reportIssue(resident, values);
   const location = { lat: Number(values.lat), lng: Number(values.lng) };
-  await client.post('/sos').send({ clientId: randomUUID(), propertyId, ...location }).expect(201);
+  await client
+    .post('/sos')
+    .send({ clientId: randomUUID(), propertyId, ...location })
+    .expect(201);
   await client.post(`/notices/${await insertNotice(backOffice, { estateId, title: 'Water outage' })}/read`);
   const deviceToken = randomUUID();
   const prefs = { statements: true, notices: true, issues: true, reminders: false };
