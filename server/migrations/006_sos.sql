@@ -22,10 +22,11 @@ CREATE UNIQUE INDEX sos_alerts_one_active_key ON sos_alerts (resident_id) WHERE 
 CREATE INDEX sos_alerts_resident_index ON sos_alerts (resident_id, created_at DESC);
 
 -- Every clientId that was accepted, so that a repeat changes nothing, even after its alert has closed.
+-- alert_id is NULL for a request whose cancellation arrived first.
 CREATE TABLE sos_requests (
   resident_id uuid NOT NULL REFERENCES residents ON DELETE CASCADE,
   client_id uuid NOT NULL,
-  alert_id uuid NOT NULL REFERENCES sos_alerts ON DELETE CASCADE,
+  alert_id uuid REFERENCES sos_alerts ON DELETE CASCADE,
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (resident_id, client_id)
 );

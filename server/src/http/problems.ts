@@ -11,6 +11,7 @@ export const PROBLEM_TYPES = {
   request_timeout: { status: 408, title: 'The request did not arrive in time' },
   issue_status_conflict: { status: 409, title: "The issue's current status does not allow this change" },
   photo_limit_reached: { status: 409, title: 'The issue already has 5 photos' },
+  sos_request_cancelled: { status: 409, title: 'The SOS request was cancelled before it arrived' },
   photo_too_large: { status: 413, title: 'The photo exceeds 10 MB or 50 megapixels' },
   photo_not_jpeg: { status: 415, title: 'The photo is not a JPEG' },
   photo_corrupt: { status: 422, title: 'The JPEG is truncated or corrupt' },

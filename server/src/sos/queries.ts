@@ -1,6 +1,7 @@
 import { sql, type RawBuilder, type UpdateObject } from 'kysely';
 import { runResidentTransaction, type Database } from '../database/connection';
 import type { DB } from '../database/schema.generated';
+import { ProblemError } from '../http/problems';
 import type { SosAlert, SosLocation, SosRequest } from './schemas';
 
 const ALERT_COLUMNS = [
@@ -59,13 +60,26 @@ export function findAlert(database: Database, residentId: string, id: string): P
     .executeTakeFirst();
 }
 
-function findRequestedAlert(database: Database, residentId: string, clientId: string): Promise<SosAlert | undefined> {
-  const alertId = database
+/** Serialises one resident's requests. Unlike a row lock, it cannot wait for a back-office transaction. */
+async function lockRequests(transaction: Database, residentId: string): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtext('sos'), hashtext(${residentId}))`.execute(transaction);
+}
+
+/** Undefined for a new clientId. Throws sos_request_cancelled if its cancellation arrived first. */
+async function findRequestedAlert(
+  database: Database,
+  residentId: string,
+  clientId: string,
+): Promise<SosAlert | undefined> {
+  const request = await database
     .selectFrom('sos_requests')
-    .select('alert_id')
+    .select('alert_id as alertId')
     .where('resident_id', '=', residentId)
-    .where('client_id', '=', clientId);
-  return database.selectFrom('sos_alerts').select(ALERT_COLUMNS).where('id', '=', alertId).executeTakeFirst();
+    .where('client_id', '=', clientId)
+    .executeTakeFirst();
+  if (!request) return undefined;
+  if (request.alertId === null) throw new ProblemError('sos_request_cancelled');
+  return findAlert(database, residentId, request.alertId);
 }
 
 function upsertActiveAlert(database: Database, residentId: string, request: SosRequest): Promise<SosAlert> {
@@ -95,8 +109,7 @@ export function raiseAlert(
   request: SosRequest,
 ): Promise<{ alert: SosAlert; isCreated: boolean }> {
   return runResidentTransaction(database, async (transaction) => {
-    // Serialises one resident's requests. Unlike a row lock, it cannot wait for a back-office transaction.
-    await sql`SELECT pg_advisory_xact_lock(hashtext('sos'), hashtext(${residentId}))`.execute(transaction);
+    await lockRequests(transaction, residentId);
     const requestedAlert = await findRequestedAlert(transaction, residentId, request.clientId);
     if (requestedAlert) return { alert: requestedAlert, isCreated: false };
 
@@ -106,6 +119,19 @@ export function raiseAlert(
       .values({ resident_id: residentId, client_id: request.clientId, alert_id: alert.id })
       .execute();
     return { alert, isCreated: alert.sentAt === alert.createdAt };
+  });
+}
+
+/** Records an `id` that matches no alert as a cancelled clientId, since its request may still be in transit. */
+export function recordEarlyCancellation(database: Database, residentId: string, id: string): Promise<void> {
+  return runResidentTransaction(database, async (transaction) => {
+    await lockRequests(transaction, residentId);
+    if (await findAlert(transaction, residentId, id)) return;
+    await transaction
+      .insertInto('sos_requests')
+      .values({ resident_id: residentId, client_id: id, alert_id: null })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   });
 }
 

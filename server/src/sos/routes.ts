@@ -4,7 +4,7 @@ import { requireRecord } from '../http/problems';
 import { defineRoute, type Route } from '../http/route';
 import { idParamsSchema } from '../http/schemas';
 import { hasOccupancy, requireOccupancy } from '../properties/access';
-import { cancelAlert, findAlert, findLatestAlert, raiseAlert, setAlertLocation } from './queries';
+import { cancelAlert, findAlert, findLatestAlert, raiseAlert, recordEarlyCancellation, setAlertLocation } from './queries';
 import { latestSosAlertSchema, sosAlertSchema, sosLocationSchema, sosRequestSchema, type SosAlert } from './schemas';
 
 async function requireAlert(database: Database, session: Session, id: string): Promise<SosAlert> {
@@ -49,8 +49,10 @@ export const sosRoutes: Route[] = [
     params: idParamsSchema,
     result: sosAlertSchema,
     isRateLimitExempt: true,
-    handle: async ({ database, session, params }) =>
-      cancelAlert(database, await requireAlert(database, session, params.id)),
+    handle: async ({ database, session, params }) => {
+      await recordEarlyCancellation(database, session.residentId, params.id);
+      return cancelAlert(database, await requireAlert(database, session, params.id));
+    },
   }),
   defineRoute({
     method: 'put',

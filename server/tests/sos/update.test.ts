@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { acknowledgeSosAlert, resolveSosAlert } from '../../dev/back-office/sos';
 import { backOffice, createSignedInResident } from '../support/testServer';
@@ -23,6 +24,35 @@ describe('POST /sos/:id/cancel', () => {
     await resident.client.post(`/sos/${earlierAlert.clientId}/cancel`).expect(404);
 
     expect((await resident.client.get('/sos/latest')).body.alert.status).toBe('sent');
+  });
+
+  it('refuses a request that arrives after its own cancellation', async () => {
+    const resident = await createSignedInResident();
+    const clientId = randomUUID();
+    await resident.client.post(`/sos/${clientId}/cancel`).expect(404);
+
+    const response = await postSos(resident, { clientId });
+
+    expect(response.body).toMatchObject({ status: 409, code: 'sos_request_cancelled' });
+    expect((await resident.client.get('/sos/latest')).body.alert).toBeNull();
+  });
+
+  it('leaves no active alert when a request and its cancellation are concurrent', async () => {
+    const resident = await createSignedInResident();
+    const clientId = randomUUID();
+
+    await Promise.all([postSos(resident, { clientId }), resident.client.post(`/sos/${clientId}/cancel`)]);
+
+    expect((await resident.client.get('/sos/latest')).body.alert?.status).not.toBe('sent');
+  });
+
+  it("does not block another resident's request with the same clientId", async () => {
+    const clientId = randomUUID();
+    await (await createSignedInResident()).client.post(`/sos/${clientId}/cancel`);
+
+    const response = await postSos(await createSignedInResident(), { clientId });
+
+    expect(response.body.status).toBe('sent');
   });
 
   it('leaves a resolved alert resolved', async () => {
