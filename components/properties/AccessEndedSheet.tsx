@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { formatPropertyName } from '@/i18n/propertyLabels';
 import { endedOccupanciesAcknowledged, selectEndedProperties } from '@/store/properties/propertiesSlice';
+import { selectCountdown } from '@/store/sos/sosSlice';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';
 import { Message } from '../common/MessageState';
@@ -12,7 +13,9 @@ export function AccessEndedSheet(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const endedProperties = useAppSelector(selectEndedProperties);
-  if (endedProperties.length === 0) return null;
+  // iOS presents one Modal at a time, and the SOS countdown is one.
+  const isCountingDown = useAppSelector((state) => selectCountdown(state) !== undefined);
+  if (endedProperties.length === 0 || isCountingDown) return null;
 
   const title = t('properties.accessEnded.title');
   const closeSheet = (): unknown => dispatch(endedOccupanciesAcknowledged());

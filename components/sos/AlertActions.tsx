@@ -41,18 +41,15 @@ export function AlertActions({ status }: { status: SosStatus }): ReactElement {
   const startCountdown = useStartCountdown();
   const { phase } = status;
   const isDelivered = phase === 'sent' || phase === 'acknowledged';
-  const isEnding = isSosClosed(status) || phase === 'cancelling';
+  const isFinal = isSosClosed(status) || phase === 'refused';
+  const isEnding = isFinal || phase === 'cancelling';
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      {(isEnding || phase === 'refused') && (
-        <Button {...ROW_BUTTON} variant="dangerSoft" label={t('sos.newAlert')} onPress={startCountdown} />
-      )}
+      {isEnding && <Button {...ROW_BUTTON} variant="dangerSoft" label={t('sos.newAlert')} onPress={startCountdown} />}
       {isDelivered && <Button {...ROW_BUTTON} label={t('sos.alertAgain')} onPress={startCountdown} />}
       {!isEnding && <CancelAlertButton label={t(isDelivered ? 'sos.cancelSafe' : 'sos.cancelUnsent')} />}
-      {isSosClosed(status) && (
-        <Button {...ROW_BUTTON} label={t('sos.done')} onPress={() => dispatch(dismissSummary())} />
-      )}
+      {isFinal && <Button {...ROW_BUTTON} label={t('sos.done')} onPress={() => dispatch(dismissSummary())} />}
     </View>
   );
 }

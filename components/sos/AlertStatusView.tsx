@@ -5,6 +5,7 @@ import { useActiveProperty } from '@/hooks/useActiveProperty';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatPropertyName } from '@/i18n/propertyLabels';
 import { selectProperties } from '@/store/properties/propertySelectors';
+import { selectSecurityContact } from '@/store/sos/securityContactSlice';
 import { isCallMainAction, isSosClosed, type SosStatus } from '@/store/sos/sosSelectors';
 import { Banner } from '../common/Banner';
 import { Message } from '../common/MessageState';
@@ -21,6 +22,10 @@ export function AlertStatusView({ status }: { status: SosStatus }): ReactElement
   const property = useAppSelector(selectProperties)?.find(({ id }) => id === status.propertyId) ?? activeProperty;
   const presentation = getStatusPresentation(status);
   const { phase, alert } = status;
+  // The stored contact outlives an ended occupancy, whose estate is no longer among the resident's properties.
+  const storedContact = useAppSelector(selectSecurityContact);
+  const phoneNumber =
+    property.id !== status.propertyId && storedContact ? storedContact.phoneNumber : property.estate.securityPhone;
 
   return (
     <>
@@ -35,7 +40,7 @@ export function AlertStatusView({ status }: { status: SosStatus }): ReactElement
         />
       </View>
       {/* Above the details in every state, so that it is in view on a small phone. */}
-      <CallSecurityButton phoneNumber={property.estate.securityPhone} isMainAction={isCallMainAction(status)} />
+      <CallSecurityButton phoneNumber={phoneNumber} isMainAction={isCallMainAction(status)} />
       {isSosClosed(status) && <AlertActions status={status} />}
       {property.id !== activeProperty.id && (
         <Banner

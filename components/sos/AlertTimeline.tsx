@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { formatDayAndTime } from '@/i18n/dateLabels';
 import { t } from '@/i18n/i18n';
 import type { Schemas } from '@/services/api/types';
-import { formatInstant } from '@/utils/dates';
+import { formatDuration } from '@/utils/dates';
 import { Timeline, type TimelineStep } from '../common/Timeline';
 
 /** A shorter gap between trigger and arrival is not worth showing at a resolution of minutes. */
@@ -12,8 +12,9 @@ type Alert = Schemas['SosAlert'];
 
 function formatSentTime({ sentAt, triggeredAt }: Alert, timezone: string): string {
   const sentTime = formatDayAndTime(sentAt, timezone);
-  if (Date.parse(sentAt) - Date.parse(triggeredAt) < MIN_VISIBLE_DELAY_MS) return sentTime;
-  return t('sos.timeline.delayed', { sentTime, triggeredTime: formatInstant(triggeredAt, timezone, 'HH:mm') });
+  const delayMs = Date.parse(sentAt) - Date.parse(triggeredAt);
+  if (delayMs < MIN_VISIBLE_DELAY_MS) return sentTime;
+  return t('sos.timeline.delayed', { sentTime, delay: formatDuration(delayMs) });
 }
 
 function createSteps(alert: Alert, timezone: string): TimelineStep[] {

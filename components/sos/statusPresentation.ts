@@ -3,7 +3,7 @@ import type { SosPhase, SosStatus } from '@/store/sos/sosSelectors';
 import type { IconName } from '../common/Icon';
 import type { Tone } from '../common/tones';
 
-type PresentationKey = SosPhase | 'overdue' | 'cancellationNotSent' | 'withdrawing';
+type PresentationKey = SosPhase | 'overdue' | 'deliveredLate' | 'cancellationNotSent' | 'withdrawing';
 
 export interface StatusPresentation {
   title: string;
@@ -19,6 +19,7 @@ const STYLES: Record<PresentationKey, Omit<StatusPresentation, 'title' | 'messag
   refused: { icon: 'alert-circle', tone: 'danger' },
   sent: { icon: 'radio', tone: 'info' },
   overdue: { icon: 'time', tone: 'warning' },
+  deliveredLate: { icon: 'time', tone: 'warning' },
   acknowledged: { icon: 'shield-checkmark', tone: 'primary' },
   cancelling: { icon: 'close-circle-outline', tone: 'neutral', isBusy: true },
   cancellationNotSent: { icon: 'cloud-offline', tone: 'warning' },
@@ -29,6 +30,7 @@ const STYLES: Record<PresentationKey, Omit<StatusPresentation, 'title' | 'messag
 };
 
 function getPresentationKey(status: SosStatus): PresentationKey {
+  if (status.isDeliveredLate) return 'deliveredLate';
   if (status.isAcknowledgementOverdue) return 'overdue';
   if (status.phase === 'cancelling' && status.isUnreachable) return 'cancellationNotSent';
   return status.isCancellationQueued ? 'withdrawing' : status.phase;

@@ -30,6 +30,10 @@ export const sos = {
     },
     sent: { title: 'Alert sent', message: 'Waiting for security to respond.' },
     overdue: { title: 'Alert sent', message: "Security hasn't responded yet. We keep alerting them. Call them now." },
+    deliveredLate: {
+      title: 'Your earlier alert is now sent',
+      message: "We couldn't send it at the time. Cancel it if you're safe, or call security if you still need help.",
+    },
     acknowledged: { title: 'Security has seen your alert', message: 'Stay somewhere safe and keep your phone on.' },
     cancelling: { title: 'Cancelling your alert', message: "We're telling security that you're safe." },
     cancellationNotSent: {
@@ -49,7 +53,7 @@ export const sos = {
   otherProperty: 'This alert is for {{alertProperty}}. A new one goes to {{activeProperty}}.',
   timeline: {
     sent: 'Sent',
-    delayed: '{{sentTime}} · you pressed SOS at {{triggeredTime}}',
+    delayed: '{{sentTime}} · {{delay}} after you pressed SOS',
     acknowledged: 'Acknowledged',
     resolved: 'Resolved',
     cancelled: 'Cancelled',
@@ -75,6 +79,7 @@ export const sos = {
   call: 'Call security · {{number}}',
   callEstate: 'Emergency at {{estate}}?',
   unsentAlert: 'Your SOS alert was not sent. Call security now.',
+  unsentAlertSignedOut: 'Your SOS alert was not sent. Call security now, or sign in to send it.',
   alertAgain: 'Alert again',
   newAlert: 'Send a new alert',
   cancelSafe: "I'm safe, cancel",

@@ -4,6 +4,7 @@ import { responsesRestored } from '../api/apiReducer';
 import { propertiesApi } from '../api/propertiesApi';
 import { residentApi } from '../api/residentApi';
 import { forgetSelectedProperty, restoreSelectedProperty } from '../properties/propertyThunks';
+import { finishCountdown } from '../sos/sosCountdown';
 import type { AppThunk } from '../types';
 import { sendPendingLogouts } from './pendingLogouts';
 import { finishPendingWipes, wipeResident } from './residentWipe';
@@ -65,6 +66,8 @@ export function signIn(credentials: Schemas['Credentials']): AppThunk {
 export function endSession(reason: SessionEndReason): AppThunk {
   return async (dispatch, getState, { apiClient }) => {
     const residentId = selectResidentId(getState());
+    // Stores the alert while the session still names its resident, so that it is sent after the next sign-in.
+    if (reason === 'expired') dispatch(finishCountdown());
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
 

@@ -4,7 +4,7 @@ import { selectActiveProperty, selectProperties } from '../properties/propertySe
 import { selectResidentId, selectSessionEndReason } from '../session/sessionSlice';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { securityContactChanged, selectSecurityContact, type SecurityContact } from './securityContactSlice';
-import { selectCountdown, selectHasUnsentSos, selectSosQueue } from './sosSlice';
+import { selectUnsentPropertyId } from './sosSlice';
 
 const storedContact = createStoredValue<SecurityContact>('securityContact');
 
@@ -22,10 +22,12 @@ function selectExpectedContact(state: RootState): SecurityContact | undefined {
   const properties = selectProperties(state);
   if (!selectResidentId(state) || !properties) return selectSecurityContact(state);
 
-  const unsentPropertyId = (selectCountdown(state) ?? selectSosQueue(state).request)?.propertyId;
-  const property = properties.find(({ id }) => id === unsentPropertyId) ?? selectActiveProperty(state) ?? properties[0];
-  const hasUnsentAlert = selectHasUnsentSos(state);
-  // A resident whose last occupancy ended before their alert was delivered still needs the number.
+  const unsentPropertyId = selectUnsentPropertyId(state);
+  const hasUnsentAlert = unsentPropertyId !== undefined;
+  const property = hasUnsentAlert
+    ? properties.find(({ id }) => id === unsentPropertyId)
+    : (selectActiveProperty(state) ?? properties[0]);
+  // A resident whose occupancy ended before their alert was delivered still needs that estate's number.
   if (!property) return hasUnsentAlert ? selectSecurityContact(state) : undefined;
   return { estateName: property.estate.name, phoneNumber: property.estate.securityPhone, hasUnsentAlert };
 }

@@ -15,7 +15,7 @@ import {
 const TICK_MS = 1000;
 
 /** Queues the request with whatever fix has arrived so far. */
-function finishCountdown(): AppThunk<void> {
+export function finishCountdown(): AppThunk<void> {
   return (dispatch, getState, { clock }) => {
     const countdown = selectCountdown(getState());
     if (!countdown) return;

@@ -7,6 +7,8 @@ import type { RootState } from '../types';
 import { selectSosQueue } from './sosSlice';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 30_000;
+/** A request that was queued for longer than this may be for an emergency that has passed. */
+const LATE_DELIVERY_THRESHOLD_MS = 15 * 60_000;
 /** How long the SOS tab shows a resolved or cancelled alert, unless the resident dismisses it. */
 const SUMMARY_DURATION_MS = 15 * 60_000;
 
@@ -30,6 +32,7 @@ export interface SosStatus {
   /** The server cannot be reached, so the phase may be out of date. */
   isUnreachable?: boolean;
   isAcknowledgementOverdue?: boolean;
+  isDeliveredLate?: boolean;
   isCancellationQueued?: boolean;
 }
 
@@ -68,11 +71,15 @@ function describeRecord(record: Alert | Schemas['SosRequest']): Pick<SosStatus, 
 /** Undefined while there is no alert to show. */
 export const selectSosStatus = createSelector(
   [(state: RootState) => state.sos, selectLatestAlertQuery, selectIsOnline],
-  ({ queue, failureCode, withdrawnRequest, dismissedAlertId }, query, isOnline): SosStatus | undefined => {
+  (
+    { queue, failureCode, refusedRequest, withdrawnRequest, dismissedAlertId },
+    query,
+    isOnline,
+  ): SosStatus | undefined => {
     const isUndeliverable = !isOnline || failureCode !== undefined;
+    if (refusedRequest) return { propertyId: refusedRequest.propertyId, phase: 'refused' };
     if (queue.request) {
-      const failedPhase = failureCode === 'not_found' ? 'refused' : 'notSent';
-      const phase = isUndeliverable ? failedPhase : 'sending';
+      const phase = isUndeliverable ? 'notSent' : 'sending';
       return { ...describeRecord(queue.request), phase, isUnreachable: isUndeliverable };
     }
 
@@ -85,11 +92,15 @@ export const selectSosStatus = createSelector(
       if (queue.cancelledClientIds.includes(alert.clientId)) {
         return { ...record, phase: 'cancelling', isUnreachable: isUndeliverable };
       }
+      const ageMs = getAgeMs(alert.triggeredAt);
+      // sentAt is the server's time. The minimum keeps a phone clock that runs behind from looking like a delay.
+      const delayMs = Math.min(ageMs, Date.parse(alert.sentAt) - Date.parse(alert.triggeredAt));
       return {
         ...record,
         phase: alert.status,
         isUnreachable: !isOnline || query.error !== undefined,
-        isAcknowledgementOverdue: alert.status === 'sent' && getAgeMs(alert.triggeredAt) >= ACKNOWLEDGEMENT_TIMEOUT_MS,
+        isAcknowledgementOverdue: alert.status === 'sent' && ageMs >= ACKNOWLEDGEMENT_TIMEOUT_MS,
+        isDeliveredLate: alert.status === 'sent' && delayMs >= LATE_DELIVERY_THRESHOLD_MS,
       };
     }
 

@@ -14,6 +14,7 @@ import {
   locationDelivered,
   requestDelivered,
   requestQueued,
+  requestRefused,
   selectSosQueue,
 } from './sosSlice';
 
@@ -77,8 +78,10 @@ async function runSender(listenerApi: ListenerApi): Promise<void> {
       await sendQueueHead(listenerApi);
     } catch (error) {
       listenerApi.throwIfCancelled();
-      if (selectSosQueue(getState()).request && !getState().sos.failureCode) playHaptic('error');
-      dispatch(attemptFailed(getApiFailure(error).code));
+      const { code } = getApiFailure(error);
+      const hasRequest = selectSosQueue(getState()).request !== undefined;
+      if (hasRequest && !getState().sos.failureCode) playHaptic('error');
+      dispatch(hasRequest && code === 'not_found' ? requestRefused() : attemptFailed(code));
       await pause(nextAttempt);
     }
   }

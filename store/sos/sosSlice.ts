@@ -33,6 +33,8 @@ interface SosState {
   failureCode?: ApiFailure['code'];
   /** A request that the resident cancelled before the server had confirmed it. */
   withdrawnRequest?: Schemas['SosRequest'];
+  /** A request for a property whose occupancy has ended. It is not retried. */
+  refusedRequest?: Schemas['SosRequest'];
   /** The closed alert whose summary the resident has dismissed. */
   dismissedAlertId?: string;
   locationAvailability?: LocationAvailability;
@@ -75,6 +77,11 @@ export const sosSlice = createSlice({
       state.queue.cancelledClientIds = state.queue.cancelledClientIds.filter((id) => id === clientId);
       state.failureCode = undefined;
     },
+    requestRefused: (state) => {
+      state.refusedRequest = state.queue.request;
+      state.queue = { cancelledClientIds: state.queue.cancelledClientIds };
+      state.failureCode = undefined;
+    },
     cancellationQueued: (state, { payload: clientIds }: PayloadAction<string[]>) => {
       state.withdrawnRequest = state.queue.request;
       state.queue = { cancelledClientIds: [...new Set([...state.queue.cancelledClientIds, ...clientIds])] };
@@ -97,6 +104,7 @@ export const sosSlice = createSlice({
     },
     summaryDismissed: (state, { payload: alertId }: PayloadAction<string | undefined>) => {
       state.withdrawnRequest = undefined;
+      state.refusedRequest = undefined;
       state.dismissedAlertId = alertId;
     },
   },
@@ -105,6 +113,7 @@ export const sosSlice = createSlice({
     selectCountdown: (state) => state.countdown,
     selectSosQueue: (state) => state.queue,
     selectHasUnsentSos: (state) => Boolean(state.countdown ?? state.queue.request),
+    selectUnsentPropertyId: (state) => (state.countdown ?? state.queue.request ?? state.refusedRequest)?.propertyId,
     selectLocationAvailability: (state) => state.locationAvailability,
   },
 });
@@ -124,6 +133,13 @@ export const {
   queueRestored,
   requestDelivered,
   requestQueued,
+  requestRefused,
   summaryDismissed,
 } = sosSlice.actions;
-export const { selectCountdown, selectHasUnsentSos, selectLocationAvailability, selectSosQueue } = sosSlice.selectors;
+export const {
+  selectCountdown,
+  selectHasUnsentSos,
+  selectLocationAvailability,
+  selectSosQueue,
+  selectUnsentPropertyId,
+} = sosSlice.selectors;

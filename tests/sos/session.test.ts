@@ -5,7 +5,6 @@ import { createResident } from '../../server/tests/support/fixtures';
 import { pressButton, pressTab, submitSignIn } from '../support/actions';
 import { backOffice, databaseOwner } from '../support/database';
 import {
-  advanceClock,
   arrangeQueuedAlert,
   arrangeResident,
   CALL_SECURITY,
@@ -16,12 +15,13 @@ import {
 } from './sosScenario';
 
 const UNSENT_ALERT_MESSAGE = 'Your SOS alert was not sent. Call security now.';
+const SIGN_IN_MESSAGE = 'Your SOS alert was not sent. Call security now, or sign in to send it.';
 
 async function arrangeExpiryWithQueuedAlert() {
   const scenario = await arrangeQueuedAlert();
   await expireSession(databaseOwner, scenario.resident.residentId);
   scenario.phone.setAirplaneMode(false);
-  await screen.findByText(UNSENT_ALERT_MESSAGE);
+  await screen.findByText(SIGN_IN_MESSAGE);
   return scenario;
 }
 
@@ -38,14 +38,31 @@ test('offers "Call security" on Sign-in after the session expires, also after an
   expect(screen.getByRole('button', { name: CALL_SECURITY })).toBeOnTheScreen();
 });
 
-test('says on Sign-in that nothing was sent when the session expires during the countdown', async () => {
-  const { resident, phone } = await arrangeResident();
-  await startCountdown();
+describe('when the session expires during the countdown', () => {
+  /** The refetch on reconnection detects the expiry before the clock reaches the deadline. */
+  async function arrangeExpiryDuringCountdown() {
+    const scenario = await arrangeResident();
+    await startCountdown();
+    await expireSession(databaseOwner, scenario.resident.residentId);
+    scenario.phone.setAirplaneMode(true);
+    scenario.phone.setAirplaneMode(false);
+    await screen.findByText(/Your session has ended/);
+    return scenario;
+  }
 
-  await expireSession(databaseOwner, resident.residentId);
-  await advanceClock(phone, 5000);
+  test('Sign-in says that the alert was not sent', async () => {
+    await arrangeExpiryDuringCountdown();
 
-  expect(await screen.findByText(UNSENT_ALERT_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(SIGN_IN_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('the alert is sent after the next sign-in', async () => {
+    const { resident } = await arrangeExpiryDuringCountdown();
+
+    await submitSignIn(resident);
+
+    await waitForAlerts(resident, [{ status: 'sent', lat: -26.0412 }]);
+  });
 });
 
 test('says that a queued alert was not sent when the last occupancy has ended', async () => {
