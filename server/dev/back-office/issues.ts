@@ -67,7 +67,3 @@ export async function insertIssuePhoto(backOffice: BackOffice, issueId: string, 
     [issueId, jpeg, width, height],
   );
 }
-
-export function findIssueId(backOffice: BackOffice, referenceNumber: string): Promise<string> {
-  return queryId(backOffice, 'SELECT id FROM issues WHERE reference_number = $1', [referenceNumber]);
-}

@@ -1,3 +1,4 @@
+import { DatabaseError } from 'pg';
 import { StartupError } from '../../src/config';
 import { assertDatabaseReachable } from '../../src/database/connection';
 import { runCommand } from '../../src/runCommand';
@@ -24,6 +25,11 @@ function formatUsage({ name, parameterNames }: Command): string {
   return ['  npm run back-office --', name, ...parameterNames.map((parameterName) => `<${parameterName}>`)].join(' ');
 }
 
+/** The database validates the arguments, so its message is the answer and a stack trace is noise. */
+function rethrowCommandError(error: unknown): never {
+  throw error instanceof DatabaseError ? new StartupError(error.message) : error;
+}
+
 runCommand(async () => {
   const [commandName, ...commandArguments] = process.argv.slice(2);
   const command = commands.find(({ name }) => name === commandName);
@@ -34,6 +40,6 @@ runCommand(async () => {
   const databaseUrl = getDevelopmentDatabaseUrl();
   await assertDatabaseReachable(databaseUrl);
   const backOffice = connectBackOffice(databaseUrl);
-  console.log(await command.run(backOffice, ...commandArguments));
+  console.log(await command.run(backOffice, ...commandArguments).catch(rethrowCommandError));
   await backOffice.end();
 });

@@ -1,5 +1,15 @@
-import { addStaffComment, findIssueId, setIssueStatus } from '../issues';
+import { StartupError } from '../../../src/config';
+import type { BackOffice } from '../connection';
+import { addStaffComment, setIssueStatus } from '../issues';
 import type { Command } from './command';
+
+async function getIssueId(backOffice: BackOffice, referenceNumber: string): Promise<string> {
+  const { rows } = await backOffice.query<{ id: string }>('SELECT id FROM issues WHERE reference_number = $1', [
+    referenceNumber,
+  ]);
+  if (!rows[0]) throw new StartupError(`No issue has the number ${referenceNumber}. Run list-issues to see them.`);
+  return rows[0].id;
+}
 
 export const issueCommands: Command[] = [
   {
@@ -17,7 +27,7 @@ export const issueCommands: Command[] = [
     name: 'set-issue-status',
     parameterNames: ['issue number', 'acknowledged|in_progress|resolved|closed'],
     run: async (backOffice, referenceNumber, status) => {
-      await setIssueStatus(backOffice, await findIssueId(backOffice, referenceNumber), status);
+      await setIssueStatus(backOffice, await getIssueId(backOffice, referenceNumber), status);
       return `Issue ${referenceNumber} is now ${status}.`;
     },
   },
@@ -25,7 +35,8 @@ export const issueCommands: Command[] = [
     name: 'comment-on-issue',
     parameterNames: ['issue number', 'text'],
     run: async (backOffice, referenceNumber, text) => {
-      await addStaffComment(backOffice, await findIssueId(backOffice, referenceNumber), text);
+      if (!text.trim()) throw new StartupError('text must not be blank');
+      await addStaffComment(backOffice, await getIssueId(backOffice, referenceNumber), text);
       return `Commented on issue ${referenceNumber}.`;
     },
   },
