@@ -12,7 +12,7 @@ interface OutboxState {
   /** Submissions whose write to the phone's storage has not finished. The sender waits for them. */
   unstoredCount: number;
   sendingClientId?: string;
-  /** The issues that this session has created, by clientId. It outlives their items. */
+  /** The server's id of each acknowledged report, by clientId. It outlives the report's item. */
   issueIds: Record<string, string>;
   /** Grows whenever the phone goes offline or the app to the background. */
   interruptionCount: number;
@@ -56,6 +56,9 @@ export const outboxSlice = createSlice({
     itemsRestored: (state, action: PayloadAction<OutboxItem[]>) => {
       state.items = action.payload;
       state.isRestored = true;
+      for (const { kind, clientId, issueId } of action.payload) {
+        if (kind === 'issue' && issueId) state.issueIds[clientId] = issueId;
+      }
     },
     submissionStored: (state) => {
       state.unstoredCount -= 1;
@@ -111,8 +114,7 @@ export const outboxSlice = createSlice({
     selectUnsentItemCount: (state) => state.items.length,
     selectNextItem: (state) => (state.unstoredCount === 0 ? findNextItem(state.items) : undefined),
     selectSendingClientId: (state) => state.sendingClientId,
-    selectCreatedIssueId: (state, clientId: string): string | undefined =>
-      state.issueIds[clientId] ?? findItem(state, clientId)?.issueId,
+    selectCreatedIssueId: (state, clientId: string): string | undefined => state.issueIds[clientId],
     selectInterruptionCount: (state) => state.interruptionCount,
   },
 });

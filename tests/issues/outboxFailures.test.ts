@@ -102,6 +102,22 @@ it('reports a photo whose file has gone missing, and sends the rest', async () =
   await waitForStoredIssues(resident, [{ photoSizes: ['200x60'] }]);
 });
 
+it('stays on the issue once a photo that was replaced after a restart has been sent', async () => {
+  const { phone } = await arrangeIssuesTab();
+  phone.network.injectFault(POST_PHOTO, { status: 413 }, 1);
+  await sendReport(phone, 'Leak', [100]);
+  await screen.findByText('Sent without 1 photo');
+  phone.restartApp();
+  await pressTab('Issues');
+  await pressButton('Edit');
+  await addPhotos(phone, [200]);
+
+  await pressButton('Send photos');
+  await waitForEmptyOutbox(phone);
+
+  expect(await screen.findByRole('heading', { name: /^Issue \d+$/ })).toBeOnTheScreen();
+});
+
 it("keeps an ended occupancy's report in view, with the reason", async () => {
   const { resident, phone } = await arrangeIssuesTab();
   phone.setAirplaneMode(true);
