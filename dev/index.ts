@@ -7,6 +7,7 @@ import { configureBrowserPreview } from './browserPreview';
 import { FakeBrowserFileStorage } from './stand-ins/FakeBrowserFileStorage';
 import { FakeBrowserShareSheet } from './stand-ins/FakeBrowserShareSheet';
 import { FakeImageCache } from './stand-ins/FakeImageCache';
+import { FakePhotoAccess } from './stand-ins/FakePhotoAccess';
 import { FakePushGateway } from './stand-ins/FakePushGateway';
 import { FakeTokenStorage } from './stand-ins/FakeTokenStorage';
 
@@ -19,10 +20,14 @@ function getApiUrl(): string {
   return `http://${hostname}:${testPort ?? process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
-async function createBrowserStandIns(): Promise<Partial<DeviceServices>> {
+async function createBrowserStandIns(device: DeviceServices): Promise<Partial<DeviceServices>> {
   const fileStorage = new FakeBrowserFileStorage();
   await fileStorage.open();
+  const photoAccess = new FakePhotoAccess();
+  // For the JavaScript console: fakePhotoAccess.refusal = 'blocked'.
+  Object.assign(globalThis, { fakePhotoAccess: photoAccess });
   return {
+    ...photoAccess.wrapServices(device),
     fileStorage,
     imageCache: new FakeImageCache(),
     shareSheet: new FakeBrowserShareSheet(),
@@ -42,5 +47,5 @@ const device: DeviceServices = { ...createPhoneServices(apiUrl), pushGateway };
 
 // A phone needs the root component registered synchronously.
 if (isBrowser)
-  void createBrowserStandIns().then((standIns) => registerApp({ apiUrl, device: { ...device, ...standIns } }));
+  void createBrowserStandIns(device).then((standIns) => registerApp({ apiUrl, device: { ...device, ...standIns } }));
 else registerApp({ apiUrl, device });

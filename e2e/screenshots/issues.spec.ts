@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { renderPicture } from '../../dev/seed/issuePictures';
 import { seedIssues } from '../../dev/seed/issues';
+import type { FakePhotoAccess } from '../../dev/stand-ins/FakePhotoAccess';
 import { addStaffComment, insertIssue, insertIssuePhoto } from '../../server/dev/back-office/issues';
 import { createResident } from '../../server/tests/support/fixtures';
 import { injectFault, pressButton, pressTab, signInToHome, waitForText } from '../support/actions';
@@ -8,6 +9,8 @@ import { captureScreen } from '../support/captureScreen';
 import { chooseGalleryPhotos, fillReport, getCard, setOffline, waitForPhotos } from '../support/issueActions';
 import { createExtremeResident, createOrdinaryResident } from '../support/residents';
 import { test } from '../support/test';
+
+declare const fakePhotoAccess: FakePhotoAccess;
 
 async function sendReport(page: Page, title: string, category: string, photos: Buffer[] = []) {
   await pressButton(page, 'Report issue');
@@ -96,6 +99,21 @@ test('camera permission', async ({ page, backOffice }) => {
   await waitForText(page, 'Open phone settings');
   await captureScreen(page, 'camera-denied');
 });
+
+for (const [sourceName, refusal] of [
+  ['Camera', 'blocked'],
+  ['Gallery', 'denied'],
+  ['Gallery', 'blocked'],
+] as const) {
+  test(`${sourceName} permission ${refusal}`, async ({ page, backOffice }) => {
+    await signInToHome(page, await createResident(backOffice));
+    await page.evaluate((state) => (fakePhotoAccess.refusal = state), refusal);
+    await pressButton(page, 'Report an issue');
+    await pressButton(page, sourceName);
+    await waitForText(page, 'Open phone settings');
+    await captureScreen(page, `${sourceName.toLowerCase()}-${refusal}`);
+  });
+}
 
 test('outbox states', async ({ page, backOffice }) => {
   const resident = await createResident(backOffice);
