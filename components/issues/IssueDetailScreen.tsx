@@ -1,19 +1,20 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import type Animated from 'react-native-reanimated';
 import { QueryState } from '../common/QueryState';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { BlockSkeleton, RowsSkeleton } from '../common/Skeleton';
 import { CommentComposer } from './detail/CommentComposer';
+import { ConversationContent } from './detail/ConversationContent';
 import { IssueContent } from './detail/IssueContent';
 import { useIssueDetail, type IssueDetailParams } from './detail/useIssueDetail';
 
 export function IssueDetailScreen({ route }: StaticScreenProps<IssueDetailParams>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<Animated.ScrollView>(null);
   const { detail, query } = useIssueDetail(route.params);
 
   const isDiscarded = !detail && !query;
@@ -33,9 +34,13 @@ export function IssueDetailScreen({ route }: StaticScreenProps<IssueDetailParams
       title={title}
       footer={detail && <CommentComposer target={detail.commentTarget} onSubmitted={revealComment} />}
     >
-      <ScrollContent ref={scrollView} queries={query ? [query] : []}>
-        {detail && <IssueContent key={detail.commentTarget.issueClientId} detail={detail} />}
-        {!detail && query && (
+      {detail && (
+        <ConversationContent ref={scrollView} queries={query ? [query] : []}>
+          <IssueContent key={detail.commentTarget.issueClientId} detail={detail} />
+        </ConversationContent>
+      )}
+      {!detail && query && (
+        <ScrollContent queries={[query]}>
           <QueryState
             query={query}
             skeleton={
@@ -47,8 +52,8 @@ export function IssueDetailScreen({ route }: StaticScreenProps<IssueDetailParams
           >
             {() => null}
           </QueryState>
-        )}
-      </ScrollContent>
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

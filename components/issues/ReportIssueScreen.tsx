@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { KeyboardController, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAppSelector } from '@/hooks/useStore';
 import { playHaptic } from '@/services/device/haptics';
 import type { ReportValues } from '@/services/outbox/reportRules';
@@ -33,10 +33,12 @@ export function ReportIssueScreen({ route }: StaticScreenProps<ReportParams>): R
   const isPhotosOnly = rejectedReport?.issueId !== undefined;
   const { errors, isSubmitting } = form.formState;
 
-  function revealFirstError(fieldErrors: FieldErrors<ReportValues>): void {
+  async function revealFirstError(fieldErrors: FieldErrors<ReportValues>): Promise<void> {
     const field = VALIDATED_FIELDS.find((name) => fieldErrors[name]);
     if (!field) return;
     playHaptic('error');
+    // The categories and their error do not fit above the keyboard on a small phone.
+    if (field === 'category') await KeyboardController.dismiss();
     scrollView.current?.scrollTo({ y: Math.max(0, (fieldOffsets.current.get(field) ?? 0) - SCROLL_MARGIN) });
     if (field !== 'category') form.setFocus(field);
   }
@@ -50,7 +52,7 @@ export function ReportIssueScreen({ route }: StaticScreenProps<ReportParams>): R
         label={t(isPhotosOnly ? 'issues.form.sendPhotos' : 'issues.form.send')}
         isBusy={isSubmitting}
         isDisabled={draftPhotos.isBusy}
-        onPress={() => submitForm(revealFirstError)}
+        onPress={() => submitForm((fieldErrors) => void revealFirstError(fieldErrors))}
       />
     </>
   );

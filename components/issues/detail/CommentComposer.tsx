@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { playHaptic } from '@/services/device/haptics';
@@ -41,7 +42,8 @@ export function CommentComposer({ target, onSubmitted }: CommentComposerProps): 
     setHasSaveFailed(!isStored);
     playHaptic(isStored ? 'success' : 'error');
     if (!isStored) return;
-    Keyboard.dismiss();
+    // The content moves while the keyboard closes, which would cancel a scroll started earlier.
+    await KeyboardController.dismiss();
     onSubmitted();
   }
 

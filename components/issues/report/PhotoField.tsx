@@ -51,6 +51,7 @@ export function PhotoField(props: PhotoFieldProps): ReactElement {
   }
 
   async function openGallery(): Promise<void> {
+    Keyboard.dismiss();
     saveDraft();
     setOpenModal((await props.openGallery()) ? undefined : 'galleryPermission');
   }
