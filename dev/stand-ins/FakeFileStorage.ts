@@ -3,6 +3,7 @@ import type { DownloadRequest, FileStorage, FormPart } from '@/services/device/f
 /** Keeps files in memory. A temporary file is an object URL or a data URL. */
 export class FakeFileStorage implements FileStorage {
   readonly files = new Map<string, Blob>();
+  private readonly issuedUris: string[] = [];
 
   private getFile(path: string): Blob {
     const file = this.files.get(path);
@@ -15,7 +16,14 @@ export class FakeFileStorage implements FileStorage {
   }
 
   getUri(path: string): string {
-    return URL.createObjectURL(this.getFile(path));
+    const uri = URL.createObjectURL(this.getFile(path));
+    this.issuedUris.push(uri);
+    return uri;
+  }
+
+  /** As in an iOS update: the files keep their paths, and every URI issued so far stops resolving. */
+  moveDocumentDirectory(): void {
+    this.issuedUris.splice(0).forEach((uri) => URL.revokeObjectURL(uri));
   }
 
   hasFile(path: string): boolean {

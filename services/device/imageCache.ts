@@ -3,6 +3,8 @@ import { Image } from 'expo-image';
 
 /** The copies of photos that libraries keep outside the resident's own directory. */
 export interface ImageCache {
+  /** Copies a local file to the disk cache. An image whose source has this `cacheKey` then loads without a request. */
+  storeImage: (fileUri: string, cacheKey: string) => Promise<void>;
   clear: () => Promise<void>;
 }
 
@@ -12,6 +14,7 @@ const TEMPORARY_ENTRY_PATTERN = /^(Camera|ImagePicker|ImageManipulator|[\da-f-]{
 
 export function createPhoneImageCache(): ImageCache {
   return {
+    storeImage: (fileUri, cacheKey) => Image.writeToCacheAsync(fileUri, cacheKey),
     clear: async () => {
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
       for (const entry of new Directory(Paths.cache).list()) {

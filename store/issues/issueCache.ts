@@ -3,6 +3,7 @@
 import type { Schemas } from '@/services/api/types';
 import { issuesApi } from '../api/issuesApi';
 import type { AppThunk } from '../types';
+import { getPhotoUrl } from './photoSources';
 
 const { updateQueryData, upsertQueryEntries } = issuesApi.util;
 
@@ -27,13 +28,16 @@ export function cacheNewIssue(issue: Schemas['IssueDetail']): AppThunk<void> {
   };
 }
 
-export function cachePhoto(photo: Schemas['IssuePhoto']): AppThunk<void> {
-  return (dispatch) => {
+/** Also copies the uploaded file at `path` to the image cache, so that the photo displays offline. */
+export function cachePhoto(photo: Schemas['IssuePhoto'], path: string): AppThunk {
+  return async (dispatch, _getState, { fileStorage, imageCache }) => {
     dispatch(
       updateQueryData('getIssue', photo.issueId, (issue) => {
         if (!hasRecord(issue.photos, photo)) issue.photoCount = issue.photos.push(photo);
       }),
     );
+    // If the copy fails, the photo loads from the server instead.
+    await Promise.allSettled([imageCache.storeImage(fileStorage.getUri(path), getPhotoUrl(photo))]);
   };
 }
 

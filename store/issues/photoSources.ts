@@ -1,4 +1,5 @@
 import type { ImageSource } from 'expo-image';
+import type { Schemas } from '@/services/api/types';
 import type { Permission } from '@/services/device/photoServices';
 import type { AppThunk } from '../types';
 
@@ -11,11 +12,17 @@ export interface PhotoLocation {
 
 export type PhotoSourceName = 'camera' | 'gallery';
 
+/** The photo's API path, which is also its key in the image cache. */
+export function getPhotoUrl({ id, issueId }: Schemas['IssuePhoto']): string {
+  return `/issues/${issueId}/photos/${id}`;
+}
+
 /** Prefers the phone's own file. Returns undefined if that is gone and the server has no copy. */
 export function getImageSource({ path, url }: Omit<PhotoLocation, 'clientId'>): AppThunk<ImageSource | undefined> {
   return (_dispatch, _getState, { apiClient, fileStorage }) => {
     if (path && fileStorage.hasFile(path)) return { uri: fileStorage.getUri(path) };
-    return url ? { uri: apiClient.baseUrl + url, headers: apiClient.getAuthorizationHeader() } : undefined;
+    if (!url) return undefined;
+    return { uri: apiClient.baseUrl + url, cacheKey: url, headers: apiClient.getAuthorizationHeader() };
   };
 }
 

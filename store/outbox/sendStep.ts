@@ -17,7 +17,8 @@ async function sendPhoto(listenerApi: ListenerApi, issueId: string, photo: Outbo
   const { dispatch, pause, extra } = listenerApi;
   if (!extra.fileStorage.hasFile(photo.path)) return { ...photo, rejection: 'photo_missing' };
   try {
-    dispatch(cachePhoto(await pause(postPhoto(getRequestContext(listenerApi), issueId, photo))));
+    const storedPhoto = await pause(postPhoto(getRequestContext(listenerApi), issueId, photo));
+    await dispatch(cachePhoto(storedPhoto, photo.path));
     return { ...photo, isSent: true };
   } catch (error) {
     const failure = getApiFailure(error);

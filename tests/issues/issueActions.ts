@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import sharp from 'sharp';
 import { createResident } from '../../server/tests/support/fixtures';
 import { createJpeg } from '../../server/tests/support/images';
 import { listStoredIssues, type StoredIssue } from '../../server/tests/support/storedIssues';
@@ -44,6 +45,14 @@ export async function sendComment(text: string) {
   await fillField('Add a comment', text);
   await pressButton('Send comment');
   await screen.findByText(text);
+}
+
+/** Loads a displayed photo as the native image view would, from the image cache or else its URI, and returns its width. */
+export async function loadPhotoWidth(phone: Phone, label: string) {
+  const image = (await screen.findAllByLabelText(label)).find(({ props }) => props.source);
+  const [{ uri, headers, cacheKey }] = image?.props.source;
+  const content = phone.imageCache.images.get(cacheKey) ?? (await fetch(uri, { headers }));
+  return (await sharp(Buffer.from(await content.arrayBuffer())).metadata()).width;
 }
 
 /** Ends the sender's backoff until `isDone`, as each return to the foreground does. */

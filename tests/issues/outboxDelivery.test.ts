@@ -6,6 +6,7 @@ import { backOffice, databaseOwner } from '../support/database';
 import {
   arrangeIssuesTab,
   fillReport,
+  loadPhotoWidth,
   POST_COMMENT,
   POST_ISSUE,
   POST_PHOTO,
@@ -22,13 +23,37 @@ it('sends both photos after the app is killed, its cache directory cleared and i
   await sendReport(phone, 'Leak', [100, 200]);
 
   phone.photoLibrary.clearCacheDirectory();
-  // With no file URI in storage, the document directory's location cannot matter.
-  expect(await phone.dumpStorage()).not.toContain('blob:');
+  phone.fileStorage.moveDocumentDirectory();
   phone.restartApp();
   phone.setAirplaneMode(false);
 
   await waitForEmptyOutbox(phone);
   await waitForStoredIssues(resident, [{ photoSizes: ['100x60', '200x60'] }]);
+});
+
+it("displays a queued report's photo after the document directory has moved", async () => {
+  const { phone } = await arrangeIssuesTab();
+  phone.setAirplaneMode(true);
+  await sendReport(phone, 'Leak', [100]);
+
+  phone.fileStorage.moveDocumentDirectory();
+  phone.restartApp();
+  await pressTab('Issues');
+  await pressButton('Leak');
+
+  expect(await loadPhotoWidth(phone, 'Photo 1 of 1')).toBe(100);
+});
+
+it('displays a sent photo offline without ever having downloaded it', async () => {
+  const { phone } = await arrangeIssuesTab();
+  await sendReport(phone, 'Leak', [100]);
+  await waitForEmptyOutbox(phone);
+  await pressButton('Back');
+
+  phone.setAirplaneMode(true);
+  await pressButton('Leak');
+
+  expect(await loadPhotoWidth(phone, 'Photo 1 of 1')).toBe(100);
 });
 
 it('stores 1 issue, 3 photos and 1 comment when Send is tapped twice and responses are lost', async () => {
@@ -88,7 +113,7 @@ it("neither shows nor sends an expired session's report as the next resident, an
   await waitForStoredIssues(otherResident, []);
 });
 
-it('leaves no photo on the phone once the report has arrived', async () => {
+it("deletes the outbox's photo files once the report has arrived", async () => {
   const { phone } = await arrangeIssuesTab();
 
   await sendReport(phone, 'Leak', [100, 200]);

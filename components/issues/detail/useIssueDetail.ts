@@ -3,7 +3,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { Schemas } from '@/services/api/types';
 import type { OutboxComment, OutboxItem, OutboxReport, ReportFields } from '@/services/outbox/outboxItem';
 import { useGetIssueQuery } from '@/store/api/issuesApi';
-import type { PhotoLocation } from '@/store/issues/photoSources';
+import { getPhotoUrl, type PhotoLocation } from '@/store/issues/photoSources';
 import { selectCreatedIssueId, selectOutboxItems } from '@/store/outbox/outboxSlice';
 import type { CommentTarget } from '@/store/outbox/outboxThunks';
 import { getVisibleData, type Query } from '../../common/queryStatus';
@@ -23,10 +23,10 @@ export interface IssueDetail {
 
 function mergePhotos(issue?: Schemas['IssueDetail'], report?: OutboxReport): PhotoLocation[] {
   const localPhotos = report?.photos.filter(({ rejection }) => !rejection) ?? [];
-  const serverPhotos = (issue?.photos ?? []).map(({ id, clientId, issueId }) => ({
-    clientId,
-    url: `/issues/${issueId}/photos/${id}`,
-    path: localPhotos.find((photo) => photo.clientId === clientId)?.path,
+  const serverPhotos = (issue?.photos ?? []).map((photo) => ({
+    clientId: photo.clientId,
+    url: getPhotoUrl(photo),
+    path: localPhotos.find(({ clientId }) => clientId === photo.clientId)?.path,
   }));
   const unsentPhotos = localPhotos.filter(({ clientId }) => !serverPhotos.some((photo) => photo.clientId === clientId));
   return [...serverPhotos, ...unsentPhotos];
