@@ -17,7 +17,7 @@ export function FormContent({ ref, children }: FormContentProps): ReactElement {
       ref={ref}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useContentStyle(), { flexGrow: 1, gap: 14 }]}
+      contentContainerStyle={[useContentStyle(), { gap: 14 }]}
     >
       {children}
     </KeyboardAwareScrollView>

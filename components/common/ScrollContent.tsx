@@ -18,7 +18,7 @@ export function ScrollContent({ queries = [], ref, children }: ScrollContentProp
       ref={ref}
       tabIndex={0}
       refreshControl={useRefreshControl(queries)}
-      contentContainerStyle={[useContentStyle(), { flexGrow: 1, gap: 12 }]}
+      contentContainerStyle={[useContentStyle(), { gap: 12 }]}
     >
       <StaleDataBanner queries={queries} />
       {children}

@@ -4,9 +4,16 @@ import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '@/theme/theme';
 
-/** The padding of a screen's scrolling content. Outside the tabs it also clears the home indicator. */
+/**
+ * The style of a screen's scrolling content. It fills the screen, so that a MessageState is centred, and outside the
+ * tabs it clears the home indicator.
+ */
 export function useContentStyle(): ViewStyle {
   const isInsideTabs = use(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
-  return { paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING + (isInsideTabs ? 0 : bottom) };
+  return {
+    flexGrow: 1,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingBottom: SCREEN_PADDING + (isInsideTabs ? 0 : bottom),
+  };
 }
