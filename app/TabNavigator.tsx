@@ -10,6 +10,7 @@ import { NoticesScreen } from '@/components/notices/NoticesScreen';
 import { useNoticeList } from '@/components/notices/useNoticeList';
 import { SosTabIcon } from '@/components/sos/SosMark';
 import { SosScreen } from '@/components/sos/SosScreen';
+import { formatBadgeCount } from '@/utils/badgeCount';
 import type { TabParamList } from './routes';
 import { usePushNavigation } from './usePushNavigation';
 
@@ -34,7 +35,9 @@ export function TabNavigator(): ReactElement {
   usePushNavigation();
   const { unreadCount } = useNoticeList();
   const noticesOptions = createTabOptions(t('common.tabs.Notices'), 'megaphone-outline', 'megaphone', unreadCount);
-  if (unreadCount > 0) noticesOptions.tabBarAccessibilityLabel = t('notices.tabWithUnread', { count: unreadCount });
+  if (unreadCount > 0) {
+    noticesOptions.tabBarAccessibilityLabel = t('notices.tabWithUnread', { badge: formatBadgeCount(unreadCount) });
+  }
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -2,11 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '@/theme/theme';
+import { formatBadgeCount } from '@/utils/badgeCount';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_BADGE_COUNT = 99;
 
 interface TabLabelProps {
   label: string;
@@ -32,7 +31,7 @@ export function TabLabel({ label, icon, isFocused, badgeCount = 0 }: TabLabelPro
           className="absolute left-1/2 top-1.5 ml-0.5 min-w-[19px] items-center rounded-full border-2 border-surface bg-primary px-1"
         >
           <Text variant="caption" color="background" numberOfLines={1} maxFontSizeMultiplier={1}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {formatBadgeCount(badgeCount)}
           </Text>
         </View>
       )}

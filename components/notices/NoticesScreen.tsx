@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useToday';
+import { formatBadgeCount } from '@/utils/badgeCount';
 import { NoticeBoardIllustration } from '../common/illustrations/NoticeBoardIllustration';
 import { MessageState } from '../common/MessageState';
 import { QueryList } from '../common/QueryList';
@@ -16,7 +17,7 @@ export function NoticesScreen(): ReactElement {
   const today = useToday();
   const { query, notices, unreadCount } = useNoticeList();
   const unreadChip = unreadCount > 0 && (
-    <StatusChip label={t('notices.unreadCount', { count: unreadCount })} tone="primary" />
+    <StatusChip label={t('notices.unreadCount', { badge: formatBadgeCount(unreadCount) })} tone="primary" />
   );
 
   return (

@@ -41,6 +41,12 @@ it('counts the unread notices beyond the first page on the tab', async () => {
   expect(await screen.findByRole('tab', { name: 'Notices, 55 unread' })).toBeOnTheScreen();
 });
 
+it('shows 99+ for more unread notices than the server counts', async () => {
+  await arrangeNotices(...Array.from({ length: 101 }, (_, index) => ({ title: `Notice ${index}` })));
+
+  expect(await screen.findByRole('tab', { name: 'Notices, 99+ unread' })).toBeOnTheScreen();
+});
+
 it("shows the posted time in the estate's time zone", async () => {
   await arrangeNotices({ title: 'Water off', postedAt: '2024-02-29T22:30Z' });
 

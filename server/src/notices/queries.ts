@@ -1,7 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import { createPage, parseCursor, type PageQuery } from '../http/pagination';
-import { noticeSortKeySchema, type Notice, type NoticePage } from './schemas';
+import { requireRecord } from '../http/problems';
+import { MAX_COUNTED_NOTICES, noticeSortKeySchema, type Notice, type NoticePage } from './schemas';
 
 /** True for a row of `notices` that is posted and has not expired. */
 export const IS_CURRENT_NOTICE = sql<boolean>`(posted_at <= now() AND (expires_at IS NULL OR expires_at > now()))`;
@@ -22,14 +23,18 @@ function selectCurrentNotices(residentId: string): RawBuilder<Notice> {
     FROM notices WHERE ${IS_CURRENT_NOTICE}`;
 }
 
+/** Counts within the first MAX_COUNTED_NOTICES of the list, so that the cost does not grow with the estate's history. */
 async function countUnreadNotices(database: Database, { residentId, estateId }: NoticeReader): Promise<number> {
-  const { unreadCount } = await database
-    .selectFrom('notices')
-    .select(sql<number>`count(*)::integer`.as('unreadCount'))
-    .where('estate_id', '=', estateId)
-    .where(sql<boolean>`${IS_CURRENT_NOTICE} AND NOT ${matchReadNotice(residentId)}`)
-    .executeTakeFirstOrThrow();
-  return unreadCount;
+  const { rows } = await sql<{ unreadCount: number }>`
+    SELECT count(*)::integer AS "unreadCount"
+    FROM (
+      SELECT id FROM notices WHERE estate_id = ${estateId} AND ${IS_CURRENT_NOTICE}
+      ORDER BY pinned DESC, posted_at DESC, id DESC
+      LIMIT ${sql.lit(MAX_COUNTED_NOTICES)}
+    ) AS notices
+    WHERE NOT ${matchReadNotice(residentId)}
+  `.execute(database);
+  return requireRecord(rows[0]).unreadCount;
 }
 
 /** The first page holds every pinned notice in addition to `limit` others. */

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { createPageSchema } from '../http/pagination';
 import { idSchema, timestampSchema } from '../http/schemas';
 
+export const MAX_COUNTED_NOTICES = 100;
+
 export const noticeSchema = z
   .object({
     id: idSchema,
@@ -17,7 +19,9 @@ export const noticeSchema = z
 export type Notice = z.infer<typeof noticeSchema>;
 
 export const noticePageSchema = createPageSchema(noticeSchema)
-  .extend({ unreadCount: z.int().meta({ description: "Of all the estate's current notices, not of this page." }) })
+  .extend({
+    unreadCount: z.int().meta({ description: `Of the list's first ${MAX_COUNTED_NOTICES} notices, on every page.` }),
+  })
   .meta({ id: 'NoticePage' });
 export type NoticePage = z.infer<typeof noticePageSchema>;
 

@@ -43,6 +43,17 @@ it('counts unread notices beyond the page', async () => {
   expect(page.unreadCount).toBe(3);
 });
 
+it('counts unread notices among the first 100 only', async () => {
+  const resident = await createSignedInResident();
+  const { estateId } = resident;
+  for (let index = 0; index < 100; index++) await insertNotice(backOffice, { estateId, title: `Notice ${index}` });
+  await insertNotice(backOffice, { estateId, title: 'Old', postedAt: '2020-01-01T00:00Z' });
+
+  const page = await fetchPage(resident);
+
+  expect(page.unreadCount).toBe(100);
+});
+
 describe.each([
   { state: 'expired', times: { postedAt: '2024-01-01T00:00Z', expiresAt: '2024-02-01T00:00Z' } },
   { state: 'future-dated', times: { postedAt: '2099-01-01T00:00Z' } },
