@@ -20,7 +20,10 @@ export function OpenPdfButton({ statement }: { statement: Schemas['Statement'] }
     try {
       await dispatch(shareStatementPdf({ statement, unitLabel, onProgress: setProgress }));
     } catch (error) {
-      const isOffline = getApiFailure(error).code === 'network_failure';
+      const { code } = getApiFailure(error);
+      // The session has ended, and Sign-in is on screen.
+      if (code === 'invalid_token') return;
+      const isOffline = code === 'network_failure';
       dispatch(toastShown({ message: t(isOffline ? 'finances.pdf.offline' : 'finances.pdf.failed'), tone: 'error' }));
     } finally {
       setProgress(undefined);

@@ -1,6 +1,6 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import type { TokenStorage } from '../device/tokenStorage';
-import { ApiError, getApiFailure } from './apiFailure';
+import { ApiError, getApiFailure, SESSION_ENDED_FAILURE } from './apiFailure';
 import type { Schemas } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -10,11 +10,16 @@ export type SessionEndCause = 'expired' | 'accountDeleted';
 
 export interface ApiClient {
   baseUrl: string;
-  /** Sends the access token, and refreshes it once if it has expired. Rejects with an ApiError. */
+  /**
+   * Sends the access token, and refreshes it once if it has expired. Rejects with an ApiError, also when the response
+   * arrives after its session has ended.
+   */
   request: <Result>(config: AxiosRequestConfig) => Promise<Result>;
   requestPublic: <Result>(config: AxiosRequestConfig) => Promise<Result>;
   /** For transfers that bypass axios: file downloads, images and the event stream. */
   getAuthorizationHeader: () => { Authorization: string };
+  /** Returns a signal that aborts when the current session ends. Throws an ApiError if there is no session. */
+  getSessionSignal: () => AbortSignal;
   /** Refreshes the access token if it has expired. Call it after a transfer that bypasses axios has failed. */
   ensureAccessToken: () => Promise<void>;
   /** Loads the stored tokens, and resolves to whether there were any. */
@@ -32,6 +37,7 @@ interface ApiClientOptions {
 /** One sign-in. A request keeps the session that it started with, so it is never resent as another resident. */
 interface Session {
   tokens: TokenPair;
+  controller: AbortController;
   pendingRefresh?: Promise<void>;
 }
 
@@ -53,9 +59,19 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionEnd }: ApiClie
     return response.data;
   }
 
+  function replaceSession(tokens: TokenPair | undefined): void {
+    currentSession?.controller.abort();
+    currentSession = tokens && { tokens, controller: new AbortController() };
+  }
+
+  function requireSession(): Session {
+    if (!currentSession) throw new ApiError(SESSION_ENDED_FAILURE);
+    return currentSession;
+  }
+
   function reportSessionEnd(session: Session, cause: SessionEndCause): void {
     if (session !== currentSession) return;
-    currentSession = undefined;
+    replaceSession(undefined);
     onSessionEnd(cause);
   }
 
@@ -86,10 +102,11 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionEnd }: ApiClie
   }
 
   async function request<Result>(config: AxiosRequestConfig): Promise<Result> {
-    const session = currentSession;
-    if (!session) throw new ApiError({ code: 'invalid_token', status: 401 });
+    const session = requireSession();
     try {
-      return await requestWithRefresh(session, config);
+      const result = await requestWithRefresh<Result>(session, config);
+      if (session !== currentSession) throw new ApiError(SESSION_ENDED_FAILURE);
+      return result;
     } catch (error) {
       if (getApiFailure(error).code === 'account_deleted') reportSessionEnd(session, 'accountDeleted');
       throw error;
@@ -101,18 +118,19 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionEnd }: ApiClie
     request,
     requestPublic,
     getAuthorizationHeader: () => createAuthorizationHeader(currentSession),
+    getSessionSignal: () => requireSession().controller.signal,
     ensureAccessToken: () => request({ url: '/me' }),
     restoreTokens: async () => {
       const tokens = await tokenStorage.load();
-      currentSession = tokens && { tokens };
+      replaceSession(tokens);
       return tokens !== undefined;
     },
     saveTokens: async (tokens) => {
       await tokenStorage.save(tokens);
-      currentSession = { tokens };
+      replaceSession(tokens);
     },
     clearTokens: async () => {
-      currentSession = undefined;
+      replaceSession(undefined);
       await tokenStorage.clear();
     },
   };

@@ -16,6 +16,8 @@ export interface ApiFailure {
   fieldErrors?: Problem['errors'];
 }
 
+export const SESSION_ENDED_FAILURE: ApiFailure = { code: 'invalid_token', status: 401 };
+
 export class ApiError extends Error {
   constructor(readonly failure: ApiFailure) {
     super(`Request failed with code ${failure.code} and status ${failure.status ?? 'none'}`);

@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS, type ApiClient } from '../api/apiClient';
-import { ApiError } from '../api/apiFailure';
+import { ApiError, SESSION_ENDED_FAILURE } from '../api/apiFailure';
 import type { FileStorage } from '../device/fileStorage';
 
 export interface FileDownload {
@@ -17,11 +17,16 @@ interface DownloadServices {
   fileStorage: FileStorage;
 }
 
-/** Aborts when no byte has arrived for REQUEST_TIMEOUT_MS, so that a slow but steady download completes. */
+/**
+ * Aborts when the session ends, or when no byte has arrived for REQUEST_TIMEOUT_MS, so that a slow but steady download
+ * completes.
+ */
 async function transferFile({ apiClient, fileStorage }: DownloadServices, download: FileDownload): Promise<void> {
   const controller = new AbortController();
-  const startTimer = (): ReturnType<typeof setTimeout> => setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  let stallTimer = startTimer();
+  const abortTransfer = (): void => controller.abort();
+  const sessionSignal = apiClient.getSessionSignal();
+  sessionSignal.addEventListener('abort', abortTransfer);
+  let stallTimer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
   try {
     await fileStorage.download({
       url: apiClient.baseUrl + download.url,
@@ -30,14 +35,16 @@ async function transferFile({ apiClient, fileStorage }: DownloadServices, downlo
       signal: controller.signal,
       onProgress: ({ bytesWritten, totalBytes }) => {
         clearTimeout(stallTimer);
-        stallTimer = startTimer();
+        stallTimer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
         if (totalBytes > 0) download.onProgress?.(bytesWritten / totalBytes);
       },
     });
   } catch (error) {
+    if (sessionSignal.aborted) throw new ApiError(SESSION_ENDED_FAILURE);
     throw controller.signal.aborted ? new ApiError({ code: 'network_failure' }) : error;
   } finally {
     clearTimeout(stallTimer);
+    sessionSignal.removeEventListener('abort', abortTransfer);
   }
 }
 
