@@ -12,7 +12,7 @@ export function useSessionQueries(): void {
   const skip = !useAppSelector(selectResidentId);
   useListPropertiesQuery(undefined, { skip });
   // Fetched ahead of Settings, so that a pending request shows offline too.
-  useGetDeletionRequestQuery(undefined, { skip, refetchOnFocus: false });
+  useGetDeletionRequestQuery(undefined, { skip });
 
   const today = useToday();
   const previousToday = useRef(today);

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import type { AppThunk } from './types';
 
-// RTK Query refetches on these four actions, so the rest of the app listens for the same ones.
+// RTK Query pauses polling by these actions, so the rest of the app listens for the same ones.
 export const {
   onOnline: connectionRestored,
   onOffline: connectionLost,

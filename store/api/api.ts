@@ -28,9 +28,10 @@ export const api = createApi({
   baseQuery: sendRequest,
   tagTypes: TAG_TYPES,
   keepUnusedDataFor: Infinity,
+  // liveUpdateListener refetches on foreground and on reconnection.
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
+  // By default one slow request delays every invalidation, and with it every live update.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

@@ -37,7 +37,7 @@ function omitEntriesContaining(queries: QueryEntries, ids: string[]): QueryEntri
 
 /** RTK Query's reducer, extended so that its entries are the in-memory copy of the offline cache. */
 export function reduceApiState(previousState: ApiState | undefined, action: UnknownAction): ApiState {
-  // On invalidation, focus and reconnection, RTK Query removes the responses that no screen shows.
+  // On invalidation, RTK Query removes the responses that no screen shows.
   // Keeping them lets those screens open offline; they refetch on mount.
   if (previousState && api.internalActions.removeQueryResult.match(action)) return previousState;
 

@@ -2,8 +2,10 @@ import type { Schemas } from '@/services/api/types';
 import { runLiveUpdates } from '@/services/live-updates/liveUpdates';
 import { api, TAG_TYPES } from '../api/api';
 import { selectIsForeground, selectIsOnline } from '../deviceStatusSlice';
-import { selectResidentId } from '../session/sessionSlice';
+import { selectResidentId, sessionStarted } from '../session/sessionSlice';
 import type { RootState, StartListening } from '../types';
+
+const STREAM_READY_TIMEOUT_MS = 2_000;
 
 // The property list carries each property's balance and overdue amount, and an estate's time zone decides what is overdue.
 const TAGS_BY_TOPIC: Record<Schemas['ChangeTopic'], (typeof TAG_TYPES)[number][]> = {
@@ -28,16 +30,26 @@ export function startLiveUpdateListener(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       selectStreamingResidentId(state) !== selectStreamingResidentId(previousState),
-    effect: async (_action, { cancelActiveListeners, dispatch, extra, getState, signal }) => {
+    effect: async (action, { cancelActiveListeners, dispatch, extra, getState, signal }) => {
       cancelActiveListeners();
       if (!selectStreamingResidentId(getState())) return;
+
+      // Only a refetch that follows the stream's opening misses no change, so foreground and reconnection wait for it,
+      // up to STREAM_READY_TIMEOUT_MS. At the start of a session the screens have fetched on mount.
+      const fallbackTimer = sessionStarted.match(action) ? undefined : setTimeout(refetchAll, STREAM_READY_TIMEOUT_MS);
+      function refetchAll(): void {
+        clearTimeout(fallbackTimer);
+        dispatch(api.util.invalidateTags([...TAG_TYPES]));
+      }
+
       await runLiveUpdates({
         apiClient: extra.apiClient,
         signal,
-        onConnect: () => dispatch(api.util.invalidateTags([...TAG_TYPES])),
+        onConnect: refetchAll,
         // A newer server may send a topic that this release does not know.
         onChange: (topics) => dispatch(api.util.invalidateTags(topics.flatMap((topic) => TAGS_BY_TOPIC[topic] ?? []))),
       });
+      clearTimeout(fallbackTimer);
     },
   });
 }

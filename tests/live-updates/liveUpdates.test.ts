@@ -10,6 +10,7 @@ import { createPhone } from '../support/phone';
 
 const EVENT_STREAM = /^GET \/events$/;
 const ACCOUNT = /\/account$/;
+const NOTICES = /\/notices$/;
 
 /** Resolves once the stream is open and has delivered a change, so that no refetch from launch is still due. */
 async function arrangeOpenStream() {
@@ -81,6 +82,43 @@ it('closes the stream in the background and opens it again in the foreground', a
   phone.setForeground(true);
 
   await waitFor(() => expect(phone.network.countOpenRequests(EVENT_STREAM)).toBe(1));
+});
+
+it('refetches the account once on a return to the foreground', async () => {
+  const { phone, resident } = await arrangeOpenStream();
+  phone.setForeground(false);
+  await setBalance(backOffice, resident.propertyId, '450.00');
+  const earlierRequestCount = phone.network.countRequests(ACCOUNT);
+
+  phone.setForeground(true);
+
+  await screen.findByText('R 450.00');
+  await insertNotice(backOffice, { estateId: resident.estateId, title: 'Water off' });
+  await screen.findByText('Water off');
+  expect(phone.network.countRequests(ACCOUNT)).toBe(earlierRequestCount + 1);
+});
+
+it('refetches on a return to the foreground even if the stream does not open', async () => {
+  const { phone, resident } = await arrangeOpenStream();
+  phone.setForeground(false);
+  phone.network.injectFault(EVENT_STREAM, 'hang');
+  await setBalance(backOffice, resident.propertyId, '450.00');
+
+  phone.setForeground(true);
+
+  expect(await screen.findByText('R 450.00')).toBeOnTheScreen();
+});
+
+it('shows a new balance while another request hangs', async () => {
+  const { phone, resident } = await arrangeOpenStream();
+  phone.network.injectFault(NOTICES, 'hang');
+  await insertNotice(backOffice, { estateId: resident.estateId, title: 'Water off' });
+  await waitFor(() => expect(phone.network.countOpenRequests(NOTICES)).toBe(1));
+
+  await setBalance(backOffice, resident.propertyId, '450.00');
+
+  await screen.findByText('R 450.00');
+  expect(phone.network.countOpenRequests(NOTICES)).toBe(1);
 });
 
 it('closes the stream while the phone reports no connection', async () => {
