@@ -13,7 +13,7 @@ interface StatusChipProps {
 export function StatusChip({ label, tone, icon }: StatusChipProps): ReactElement {
   const { backgroundClass, color } = TONE_STYLES[tone];
   return (
-    <View className={`max-w-full flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${backgroundClass}`}>
+    <View className={`max-w-full flex-row items-center gap-1.5 rounded-[20px] px-2.5 py-1 ${backgroundClass}`}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <Text variant="chip" color={color} className="shrink">
         {label}

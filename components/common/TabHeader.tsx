@@ -12,7 +12,7 @@ export function TabHeader({ title, action }: { title: string; action?: ReactNode
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        <Text variant="detail" color="muted" numberOfLines={1}>
+        <Text variant="detail" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {formatPropertyName(useActiveProperty())}
         </Text>
       </View>

@@ -61,7 +61,7 @@ export function BalanceCard({ account, children }: { account: Schemas['Account']
     <View className="overflow-hidden rounded-3xl px-5 py-[18px]">
       <GradientFill name="balance" />
       <View className="absolute -bottom-10 -right-10 top-9 w-48 rounded-t-full border-[22px] border-inverse opacity-[0.06]" />
-      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <View className="mb-1 min-h-6 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="label" color="inverse-muted">
           {t(state === 'owing' ? 'finances.balance.owingHeading' : 'finances.balance.heading')}
         </Text>
@@ -91,5 +91,5 @@ export function BalanceFigure({ label, value }: { label: string; value: string }
 }
 
 export function BalanceCardSkeleton(): ReactElement {
-  return <BlockSkeleton height={171} />;
+  return <BlockSkeleton height={175} />;
 }

@@ -10,6 +10,9 @@ import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
 import { describeBalance, getBalanceState } from './balanceLabels';
 
+// Above this scale, seven digits do not fit between the icon and the chevron at 320 pt.
+const MAX_AMOUNT_FONT_SCALE = 1.4;
+
 export function StatementRow({ statement }: { statement: Schemas['Statement'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,7 +32,12 @@ export function StatementRow({ statement }: { statement: Schemas['Statement'] })
       onPress={() => navigation.navigate('StatementDetail', { statementId: statement.id })}
       trailing={
         <>
-          <Text variant="strong" color={isInCredit ? 'primary' : 'text'} isTabular>
+          <Text
+            variant="strong"
+            color={isInCredit ? 'primary' : 'text'}
+            isTabular
+            maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+          >
             {formatAbsoluteMoney(statement.closingBalance, currency)}
           </Text>
           {isInCredit && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useActiveProperty } from '@/hooks/useActiveProperty';
 import { useToday } from '@/hooks/useToday';
 import { formatDueDistance } from '@/i18n/dateLabels';
@@ -24,14 +25,16 @@ export function HomeBalance({ account }: { account: Schemas['Account'] }): React
       onPress={() => navigation.navigate('Tabs', { screen: 'Finances' })}
     >
       <BalanceCard account={account}>
-        {nextDueDate && nextDueAmount ? (
-          <BalanceFigure
-            label={t('home.nextDue', { distance: formatDueDistance(nextDueDate, today) })}
-            value={`${formatShortDate(nextDueDate, today)} · ${formatMoney(nextDueAmount, currency)}`}
-          />
-        ) : (
-          <BalanceFigure label={t('home.nextDueLabel')} value={t('home.nothingComingUp')} />
-        )}
+        <View className="flex-1">
+          {nextDueDate && nextDueAmount ? (
+            <BalanceFigure
+              label={t('home.nextDue', { distance: formatDueDistance(nextDueDate, today) })}
+              value={`${formatShortDate(nextDueDate, today)} · ${formatMoney(nextDueAmount, currency)}`}
+            />
+          ) : (
+            <BalanceFigure label={t('home.nextDueLabel')} value={t('home.nothingComingUp')} />
+          )}
+        </View>
         <Icon name="arrow-forward" color="inverse" />
       </BalanceCard>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '@/services/api/types';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -27,6 +27,8 @@ export function PropertyCard({ property, isActive, onPress }: PropertyCardProps)
   const { t } = useTranslation();
   const { unitLabel, estate, role, balance, overdueAmount } = property;
   const overdueLabel = describeOverdueAmount(overdueAmount, estate.currency);
+  // With large text, a long amount needs the card's full width.
+  const indentClass = useWindowDimensions().fontScale > 1.5 ? '' : 'ml-[52px]';
 
   return (
     <Touchable
@@ -40,7 +42,7 @@ export function PropertyCard({ property, isActive, onPress }: PropertyCardProps)
           title={unitLabel}
           detail={`${estate.name} · ${t(`properties.role.${role}`)}`}
         >
-          <View className="ml-[52px] flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className={`flex-row flex-wrap items-center gap-x-2 gap-y-1 ${indentClass}`}>
             <Text variant="label" color={BALANCE_COLORS[getBalanceState(balance)]}>
               {describeBalance(balance, estate.currency)}
             </Text>

@@ -62,3 +62,10 @@ export async function captureWebPage(page: Page, name: string) {
     expect.soft(await findSeriousViolations(page), `axe on ${name}, ${colorScheme}`).toEqual([]);
   }
 }
+
+/** Saves the current screen at the narrowest width, and tall enough to show what a resident would scroll to. */
+export async function captureTallScreen(page: Page, name: string) {
+  await page.setViewportSize({ width: 320, height: 1500 });
+  await waitForFrames(page, 12);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+}
