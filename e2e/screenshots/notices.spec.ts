@@ -67,7 +67,7 @@ test('extreme data, then a deleted notice', async ({ page, backOffice }) => {
   }
   const noticeId = await insertNotice(backOffice, { ...EXTREME_NOTICE, estateId });
   await signInToHome(page, resident);
-  await pressTab(page, /^Notices, 121/);
+  await pressTab(page, 'Notices, 99+ unread');
   await captureScreen(page, 'notices/list-extreme');
 
   await openNotice(page, 'Important information');
