@@ -66,14 +66,14 @@ async function sendQueueHead(listenerApi: ListenerApi): Promise<void> {
 /** Has no attempt limit and ignores the connectivity monitor, which can report a working network as offline. */
 async function runSender(listenerApi: ListenerApi): Promise<void> {
   const { condition, dispatch, extra, getState, pause, signal, take } = listenerApi;
+  // One pending `take` serves every attempt: each holds a store listener until it resolves.
+  let earlyRetry: Promise<unknown> | undefined;
   while (!signal.aborted) {
     if (!selectHasQueuedWork(getState())) await condition((_action, state) => selectHasQueuedWork(state));
 
+    earlyRetry ??= Promise.allSettled([take(isEarlyRetryCause)]).then(() => (earlyRetry = undefined));
     // Started before the attempt, so that the interval includes the attempt's duration.
-    const nextAttempt = Promise.race([
-      extra.clock.wait(RETRY_INTERVAL_MS, signal),
-      take(isEarlyRetryCause).catch(() => undefined),
-    ]);
+    const nextAttempt = Promise.race([extra.clock.wait(RETRY_INTERVAL_MS, signal), earlyRetry]);
     try {
       await sendQueueHead(listenerApi);
     } catch (error) {
