@@ -6,7 +6,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { formatPropertyName } from '@/i18n/propertyLabels';
 import { selectProperties } from '@/store/properties/propertySelectors';
 import { selectSecurityContact } from '@/store/sos/securityContactSlice';
-import { isCallMainAction, isSosClosed, type SosStatus } from '@/store/sos/sosSelectors';
+import { isCallMainAction, type SosStatus } from '@/store/sos/sosSelectors';
 import { Banner } from '../common/Banner';
 import { Message } from '../common/MessageState';
 import { AlertActions } from './AlertActions';
@@ -39,9 +39,9 @@ export function AlertStatusView({ status }: { status: SosStatus }): ReactElement
           message={presentation.message}
         />
       </View>
-      {/* Above the details in every state, so that it is in view on a small phone. */}
+      {/* The actions precede the details, so that they are in view on a small phone. */}
       <CallSecurityButton phoneNumber={phoneNumber} isMainAction={isCallMainAction(status)} />
-      {isSosClosed(status) && <AlertActions status={status} />}
+      <AlertActions status={status} />
       {property.id !== activeProperty.id && (
         <Banner
           tone="info"
@@ -53,7 +53,6 @@ export function AlertStatusView({ status }: { status: SosStatus }): ReactElement
       )}
       {alert && <AlertTimeline alert={alert} timezone={property.estate.timezone} />}
       {phase !== 'withdrawn' && phase !== 'refused' && <AlertLocationCard status={status} />}
-      {!isSosClosed(status) && <AlertActions status={status} />}
     </>
   );
 }

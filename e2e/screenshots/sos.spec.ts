@@ -38,8 +38,8 @@ test.describe('with location', () => {
 
   test('an alert from ready to resolved', async ({ page, backOffice }) => {
     const resident = await createOrdinaryResident(backOffice);
-    await signInToHome(page, resident);
     const advanceTime = await freezeTime(page);
+    await signInToHome(page, resident);
     await captureScreen(page, 'sos/home');
     await pressTab(page, 'SOS');
     await waitForText(page, 'Location is on');
@@ -103,6 +103,18 @@ test.describe('with location', () => {
     await waitForText(page, "We've told security that you're safe.");
     await captureScreen(page, 'sos/cancelled');
   });
+});
+
+test('an alert delivered hours late', async ({ page, backOffice }) => {
+  const resident = await createResident(backOffice);
+  await signInToHome(page, resident);
+  await pressButton(page, HOME_SOS_CARD);
+  await waitForText(page, 'Alert sent');
+  await backOffice.query("UPDATE sos_alerts SET triggered_at = now() - interval '6 hours' WHERE resident_id = $1", [
+    resident.residentId,
+  ]);
+  await waitForText(page, '6 hours after you pressed SOS');
+  await captureScreen(page, 'sos/delivered-late');
 });
 
 test('no location and no connection', async ({ page, context, backOffice }) => {
