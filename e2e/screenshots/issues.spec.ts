@@ -212,6 +212,16 @@ for (const fault of ['hang', 'server-error', 'no-connection'] as const) {
     await pressTab(page, 'Issues');
     await captureScreen(page, `issues-${fault}`);
   });
+
+  test(`detail with nothing cached: ${fault}`, async ({ page, backOffice }) => {
+    const resident = await createResident(backOffice);
+    await insertIssue(backOffice, { ...resident, title: 'Street light out' });
+    await injectFault(page, /^\/issues\/.+/, fault);
+    await signInToHome(page, resident);
+    await pressTab(page, 'Issues');
+    await getCard(page, 'Street light out').click();
+    await captureScreen(page, `issue-${fault}`);
+  });
 }
 
 test('query a charge', async ({ page, backOffice }) => {

@@ -106,10 +106,10 @@ export const issues = {
       blocked: "Camera access is turned off for Gatehouse. Turn it on in your phone's settings, then come back.",
     },
     gallery: {
-      title: 'Add photos from your gallery',
+      title: 'Choose your photos',
       allow: 'Allow photos',
       undetermined: 'Gatehouse only uses the photos that you choose.',
-      denied: "Gatehouse can't open your photos yet. Allow it to choose some, or send your report without them.",
+      denied: 'Allow access to add photos, or send your report without them.',
       blocked: "Photo access is turned off for Gatehouse. Turn it on in your phone's settings, then come back.",
     },
   },

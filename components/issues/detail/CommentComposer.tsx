@@ -54,17 +54,21 @@ export function CommentComposer({ target, onSubmitted }: CommentComposerProps): 
         <CharacterCounter text={text} maxLength={MAX_LENGTHS.comment} className="-my-1 px-1" />
       )}
       <View className="flex-row items-end gap-2.5">
-        <TextInput
-          aria-label={t('issues.detail.comment')}
-          placeholder={t('issues.detail.comment')}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.primary}
-          maxFontSizeMultiplier={1.6}
-          multiline
-          value={text}
-          onChangeText={(nextText) => dispatch(commitChange(commentDraftChanged({ issueClientId, text: nextText })))}
-          className="max-h-28 min-h-[50px] min-w-0 flex-1 rounded-[25px] bg-field px-4 py-3.5 font-medium text-[16px] text-text outline-none"
-        />
+        {/* A text input's own padding scrolls with its text, which would then run into the rounded edge. */}
+        <View className="min-w-0 flex-1 rounded-[25px] bg-field py-1.5">
+          <TextInput
+            aria-label={t('issues.detail.comment')}
+            placeholder={t('issues.detail.comment')}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.primary}
+            maxFontSizeMultiplier={1.6}
+            multiline
+            value={text}
+            onChangeText={(nextText) => dispatch(commitChange(commentDraftChanged({ issueClientId, text: nextText })))}
+            className="max-h-24 min-h-[38px] px-4 py-2 font-medium text-[16px] text-text outline-none"
+            hitSlop={6}
+          />
+        </View>
         <Touchable
           aria-label={t('issues.detail.sendComment')}
           disabled={!canSubmit}
