@@ -13,6 +13,7 @@ import {
   waitForText,
 } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
+import { doubleTextSize } from '../support/doubleTextSize';
 import { createExtremeResident, createOrdinaryResident } from '../support/residents';
 import { expect, test } from '../support/test';
 
@@ -23,14 +24,6 @@ async function freezeTime(page: Page) {
   let time = Date.now();
   await page.clock.setFixedTime(time);
   return (durationMs: number) => page.clock.setFixedTime((time += durationMs));
-}
-
-/** The browser has no font scale, so this doubles all text, including the text whose scale the app limits. */
-function doubleTextSize(page: Page) {
-  return page.evaluate(() => {
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
-    for (const text of texts.filter((element) => !element.closest('[role="timer"]'))) text.style.zoom = '2';
-  });
 }
 
 test.describe('with location', () => {
