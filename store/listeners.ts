@@ -6,12 +6,13 @@ import { startNoticeReadListeners } from './notices/noticeReadListeners';
 import { startOutbox } from './outbox/outboxSender';
 import { startPropertyListeners } from './properties/propertyListeners';
 import { startDeviceRegistration } from './push/deviceRegistration';
-import { startNotificationOpening } from './push/pushMessages';
+import { startBannerTimeout, startNotificationOpening } from './push/pushMessages';
 import { startLogoutRetries } from './session/pendingLogouts';
 import { startSosListeners } from './sos/sosListeners';
 import type { StartListening } from './types';
 
 export function startListeners(startListening: StartListening): void {
+  startBannerTimeout(startListening);
   startCachePersistence(startListening);
   startDeviceRegistration(startListening);
   startIssuePrefetch(startListening);

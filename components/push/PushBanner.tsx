@@ -18,7 +18,6 @@ import { Text } from '../common/Text';
 import type { Tone } from '../common/tones';
 import { Touchable } from '../common/Touchable';
 
-const VISIBLE_DURATION_MS = 8000;
 const SLIDE_DISTANCE = 140;
 
 const KIND_ICONS: Record<PushKind, { icon: IconName; tone: Tone }> = {
@@ -73,11 +72,8 @@ export function PushBanner(): ReactElement | null {
 
   useEffect(() => {
     offset.set(message ? withTiming(0, { duration: 220 }) : -SLIDE_DISTANCE);
-    if (!message) return;
-    playHaptic('success');
-    const timer = setTimeout(() => dispatch(bannerDismissed()), VISIBLE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, message, offset]);
+    if (message) playHaptic('success');
+  }, [message, offset]);
 
   if (!message) return null;
   const swipeUp = Gesture.Fling()

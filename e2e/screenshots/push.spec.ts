@@ -37,23 +37,23 @@ test('notification settings', async ({ page, backOffice }) => {
   await signInToHome(page, await createOrdinaryResident(backOffice));
   await allowNotifications(page);
   await page.getByRole('switch', { name: 'Due reminders' }).click();
-  await captureScreen(page, 'notification-settings');
+  await captureScreen(page, 'push/settings');
 
   await injectFault(page, /^\/devices/, 'no-connection');
   await page.getByRole('switch', { name: 'Notices' }).click();
   await page.getByText(/^Saved on this phone/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'notification-settings-unsynced');
+  await captureScreen(page, 'push/settings-unsynced');
 });
 
 test('notification settings without the permission', async ({ page, backOffice }) => {
   await signInToHome(page, await createOrdinaryResident(backOffice));
   await openNotificationSettings(page);
-  await captureScreen(page, 'notification-settings-off');
+  await captureScreen(page, 'push/settings-off');
 
   await page.evaluate(() => (fakePush.promptResult = 'blocked'));
   await pressButton(page, 'Turn on notifications');
   await waitForText(page, 'Your phone is blocking notifications');
-  await captureScreen(page, 'notification-settings-blocked');
+  await captureScreen(page, 'push/settings-blocked');
 });
 
 test('banners', async ({ page, backOffice }) => {
@@ -65,7 +65,7 @@ test('banners', async ({ page, backOffice }) => {
 
   for (const kind of ['statement', 'issue', 'reminder', 'sos'] satisfies PushKind[]) {
     await page.evaluate((scriptedKind) => fakePush.emitScriptedMessage(scriptedKind), kind);
-    await captureBanner(page, `push-banner-${kind}`);
+    await captureBanner(page, `push/banner-${kind}`);
   }
 });
 
@@ -78,5 +78,5 @@ test('a banner with long text', async ({ page, backOffice }) => {
   const title = 'Planned interruption of the water supply to the North Tower and the clubhouse on Tuesday';
   await insertNotice(backOffice, { estateId: resident.estateId, title });
 
-  await captureBanner(page, 'push-banner-extreme');
+  await captureBanner(page, 'push/banner-extreme');
 });

@@ -60,6 +60,27 @@ describe('the banner', () => {
     expect(screen.queryByRole('button', { name: BANNER_NAME })).not.toBeOnTheScreen();
   });
 
+  test('closes after 8 seconds', async () => {
+    const { phone } = await signInWithOneProperty();
+    await phone.pushGateway.emitScriptedMessage('sos');
+    await findBanner();
+
+    await act(async () => phone.clock.advance(8000));
+
+    expect(screen.queryByRole('button', { name: BANNER_NAME })).not.toBeOnTheScreen();
+  });
+
+  test('restarts its timeout for a new message', async () => {
+    const { phone } = await signInWithOneProperty();
+    await phone.pushGateway.emitScriptedMessage('sos');
+    phone.clock.advance(7000);
+    await phone.pushGateway.emitScriptedMessage('sos');
+
+    await act(async () => phone.clock.advance(7000));
+
+    expect(screen.getByRole('button', { name: BANNER_NAME })).toBeOnTheScreen();
+  });
+
   test('keeps an SOS update when another message arrives', async () => {
     const { resident, phone } = await signInWithOneProperty();
     await phone.pushGateway.emitScriptedMessage('sos');
