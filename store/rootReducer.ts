@@ -5,6 +5,7 @@ import { noticeReadsSlice } from './notices/noticeReadsSlice';
 import { onboardingSlice } from './onboardingSlice';
 import { draftsSlice } from './outbox/draftsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
+import { dataExportSlice } from './privacy/dataExportSlice';
 import { propertiesSlice } from './properties/propertiesSlice';
 import { pushSlice } from './push/pushSlice';
 import { sessionSlice } from './session/sessionSlice';
@@ -16,6 +17,7 @@ import { toastSlice } from './toastSlice';
 // A slice that holds a resident's data resets itself on sessionEnded.
 export const rootReducer = combineReducers({
   api: reduceApiState,
+  dataExport: dataExportSlice.reducer,
   deviceStatus: deviceStatusSlice.reducer,
   drafts: draftsSlice.reducer,
   onboarding: onboardingSlice.reducer,

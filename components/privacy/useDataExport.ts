@@ -1,18 +1,16 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { getApiFailure } from '@/services/api/apiFailure';
+import { selectIsExporting } from '@/store/privacy/dataExportSlice';
 import { shareDataExport } from '@/store/privacy/shareDataExport';
 import { toastShown } from '@/store/toastSlice';
 
 export function useDataExport(): { isExporting: boolean; exportData: () => Promise<void> } {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [isExporting, setIsExporting] = useState(false);
+  const isExporting = useAppSelector(selectIsExporting);
 
   async function exportData(): Promise<void> {
-    if (isExporting) return;
-    setIsExporting(true);
     try {
       await dispatch(shareDataExport());
     } catch (error) {
@@ -21,8 +19,6 @@ export function useDataExport(): { isExporting: boolean; exportData: () => Promi
       if (code === 'account_deleted' || code === 'invalid_token') return;
       const message = t(code === 'network_failure' ? 'privacy.export.offline' : 'privacy.export.failed');
       dispatch(toastShown({ message, tone: 'error' }));
-    } finally {
-      setIsExporting(false);
     }
   }
 

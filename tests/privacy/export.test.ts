@@ -18,6 +18,18 @@ it('opens the ZIP through the share sheet', async () => {
   expect(await resolveObjectURL(uri)?.text()).toMatch(/^PK.*records\/residents\.json/s);
 });
 
+it('offers no second export on the deletion screen while one from Settings is in progress', async () => {
+  const { phone } = await arrangeSettings();
+  const releaseRequest = phone.network.holdRequest(/\/me\/export/);
+  await pressButton(/^Download my data/);
+
+  await pressButton('Request data deletion');
+
+  expect(await screen.findByRole('button', { name: 'Preparing your copy…' })).toBeDisabled();
+  releaseRequest();
+  await waitFor(() => expect(phone.shareSheet.sharedFiles).toHaveLength(1));
+});
+
 it('is open to a resident with no properties', async () => {
   const phone = await createPhone();
   phone.launchApp();
