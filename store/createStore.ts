@@ -42,6 +42,8 @@ export function createStore(services: Services): AppStore {
       stopMonitoring();
       unsubscribeFromPush();
       listeners.clearListeners();
+      // Clears RTK Query's own timers. It comes last, so that no listener mirrors the empty cache to the phone.
+      store.dispatch(api.util.resetApiState());
     };
   }
 
