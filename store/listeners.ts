@@ -7,6 +7,7 @@ import { startOutbox } from './outbox/outboxSender';
 import { startPropertyListeners } from './properties/propertyListeners';
 import { startDeviceRegistration } from './push/deviceRegistration';
 import { startBannerTimeout, startNotificationOpening } from './push/pushMessages';
+import { startExpiredSessionChecks } from './session/expiredSessions';
 import { startLogoutRetries } from './session/pendingLogouts';
 import { startSosListeners } from './sos/sosListeners';
 import type { StartListening } from './types';
@@ -15,6 +16,7 @@ export function startListeners(startListening: StartListening): void {
   startBannerTimeout(startListening);
   startCachePersistence(startListening);
   startDeviceRegistration(startListening);
+  startExpiredSessionChecks(startListening);
   startIssuePrefetch(startListening);
   startLiveUpdateListener(startListening);
   startLogoutRetries(startListening);

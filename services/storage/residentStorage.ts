@@ -12,6 +12,11 @@ export function getPropertyPath(residentId: string, propertyId: string, ...segme
   return getResidentPath(residentId, 'properties', propertyId, ...segments);
 }
 
+export async function listStoredResidentIds(): Promise<string[]> {
+  const keys = await listStorageKeys(getResidentPath(''));
+  return [...new Set(keys.flatMap((key) => key.split('/')[1] ?? []))];
+}
+
 export async function clearResidentStorage(residentId: string, fileStorage: FileStorage): Promise<void> {
   await AsyncStorage.multiRemove(await listStorageKeys(`${getResidentPath(residentId)}/`));
   await fileStorage.deleteDirectory(getResidentPath(residentId));

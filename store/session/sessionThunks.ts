@@ -16,7 +16,7 @@ import {
   sessionStarted,
   type SessionEndReason,
 } from './sessionSlice';
-import { getPendingWipe, storedDeletionNotice, storedSession } from './storedSession';
+import { getPendingWipe, storedDeletionNotice, storedExpiredSession, storedSession } from './storedSession';
 
 function startSession(residentId: string): AppThunk {
   return async (dispatch, _getState, { responseCache }) => {
@@ -55,6 +55,7 @@ export function signIn(credentials: Schemas['Credentials']): AppThunk {
 
     // A wipe that is still pending from this resident's last sign-out must not take the new session's data.
     await getPendingWipe(resident.id).remove();
+    await storedExpiredSession.remove();
     await Promise.all([storedSession.save({ residentId: resident.id }), forgetSelectedProperty(resident.id)]);
     await dispatch(startSession(resident.id));
     void dispatch(residentApi.util.upsertQueryData('getResident', undefined, resident));
@@ -71,8 +72,12 @@ export function endSession(reason: SessionEndReason): AppThunk {
     dispatch(sessionEnded(reason));
     dispatch(api.util.resetApiState());
 
-    if (residentId && reason !== 'expired') await dispatch(wipeResident(residentId, reason));
-    else await Promise.all([apiClient.clearTokens(), storedSession.remove()]);
+    if (residentId && reason !== 'expired') return dispatch(wipeResident(residentId, reason));
+    await Promise.allSettled([
+      apiClient.clearTokens(),
+      storedSession.remove(),
+      residentId && storedExpiredSession.save({ residentId }),
+    ]);
   };
 }
 

@@ -7,6 +7,9 @@ export type WipeReason = Exclude<SessionEndReason, 'expired'>;
 
 export const storedSession = createStoredValue<{ residentId: string }>('session');
 
+/** Names the resident whose session expired, until the next sign-in. */
+export const storedExpiredSession = createStoredValue<{ residentId: string }>('expiredSession');
+
 /** Present from an account's deletion until the resident has read "Your data has been deleted". */
 export const storedDeletionNotice = createStoredValue<true>('deletionNotice');
 

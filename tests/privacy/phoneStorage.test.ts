@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { expireAccessToken, expireSession } from '../../server/tests/support/databaseOwner';
+import { createResident } from '../../server/tests/support/fixtures';
 import { createJpeg } from '../../server/tests/support/images';
 import { arrangeStatement, openStatement } from '../finances/statementScenario';
 import { findStatus, triggerSos } from '../sos/sosScenario';
@@ -153,4 +154,52 @@ it('learns of the deletion at a launch after its access token has expired', asyn
   phone.launchApp();
 
   expect(await screen.findByText('Your data has been deleted')).toBeOnTheScreen();
+});
+
+describe('after the session has expired', () => {
+  async function arrangeExpiredSession() {
+    const resident = await arrangePopulatedPhone();
+    await expireSession(databaseOwner, resident.residentId);
+    resident.phone.setAirplaneMode(false);
+    await screen.findByText(/Your session has ended/);
+    return resident;
+  }
+
+  it('learns of a later deletion at the next launch', async () => {
+    const { phone, residentId } = await arrangeExpiredSession();
+    screen.unmount();
+    await deleteResident(residentId);
+
+    phone.launchApp();
+
+    await screen.findByText('Your data has been deleted');
+    await pressButton('Done');
+    await waitUntilWiped(phone);
+  });
+
+  it("removes the deleted resident's data without disturbing the next resident", async () => {
+    const { phone, residentId } = await arrangeExpiredSession();
+    await submitSignIn(await createResident(backOffice));
+    await findHome();
+    await deleteResident(residentId);
+
+    phone.restartApp();
+
+    await waitFor(async () => expect(await phone.dumpStorage()).not.toContain(residentId));
+    expect(await findHome()).toBeOnTheScreen();
+    expect(await phone.dumpStorage()).not.toContain('deletionNotice');
+  });
+});
+
+it('learns of the deletion although the server no longer has its session', async () => {
+  const { phone, residentId } = await arrangeSettings();
+  screen.unmount();
+  await databaseOwner.query('DELETE FROM sessions WHERE resident_id = $1', [residentId]);
+  await deleteResident(residentId);
+
+  phone.launchApp();
+
+  await screen.findByText('Your data has been deleted');
+  await pressButton('Done');
+  await waitUntilWiped(phone);
 });

@@ -4,6 +4,8 @@ import { verifyCredentials } from './credentials';
 import { changePassword } from './passwordChange';
 import { findResident } from './queries';
 import {
+  accountStatusBodySchema,
+  accountStatusSchema,
   credentialsSchema,
   passwordChangeSchema,
   refreshTokenBodySchema,
@@ -43,6 +45,16 @@ export const authRoutes: Route[] = [
     summary: 'Ends the session. An unknown token also answers 204.',
     body: refreshTokenBodySchema,
     handle: ({ database, body }) => deleteSession(database, body.refreshToken),
+  }),
+
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/account-status',
+    operationId: 'getAccountStatus',
+    summary: "Tells a phone whose session has ended whether to remove that resident's data.",
+    body: accountStatusBodySchema,
+    result: accountStatusSchema,
+    handle: async ({ database, body }) => ({ isDeleted: !(await findResident(database, body.residentId)) }),
   }),
 
   defineRoute({

@@ -23,6 +23,10 @@ export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 export const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(256) });
 
+export const accountStatusBodySchema = z.object({ residentId: idSchema });
+
+export const accountStatusSchema = z.object({ isDeleted: z.boolean() }).meta({ id: 'AccountStatus' });
+
 export const tokenPairSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string() })
   .meta({ id: 'TokenPair' });
