@@ -38,6 +38,8 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/globalSetup.js',
   globalTeardown: '<rootDir>/tests/support/globalTeardown.js',
   testTimeout: 120_000,
+  // A worker grows with each test file. Near 2 GB it takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/tests/acceptance/*.test.{ts,tsx}']),
