@@ -1,5 +1,6 @@
 // Each acknowledgement goes into the response cache, so that nothing vanishes from a screen when its outbox item is
 // removed, even if the connection drops before the next refetch.
+import { createNextState } from '@reduxjs/toolkit';
 import type { Schemas } from '@/services/api/types';
 import { issuesApi } from '../api/issuesApi';
 import type { AppThunk } from '../types';
@@ -11,8 +12,19 @@ function hasRecord(records: { id: string }[], { id }: { id: string }): boolean {
   return records.some((record) => record.id === id);
 }
 
+/** Supersedes a fetch in flight, whose response may predate the acknowledgement. */
 export function cacheIssue(issue: Schemas['IssueDetail']): AppThunk<void> {
-  return (dispatch) => void dispatch(upsertQueryEntries([{ endpointName: 'getIssue', arg: issue.id, value: issue }]));
+  return (dispatch) =>
+    void dispatch(
+      upsertQueryEntries([{ endpointName: 'getIssue', arg: issue.id, value: issue }], { ignoreEarlierFetches: true }),
+    );
+}
+
+function updateCachedIssue(issueId: string, update: (issue: Schemas['IssueDetail']) => void): AppThunk<void> {
+  return (dispatch, getState) => {
+    const { data: issue } = issuesApi.endpoints.getIssue.select(issueId)(getState());
+    if (issue) dispatch(cacheIssue(createNextState(issue, update)));
+  };
 }
 
 export function cacheNewIssue(issue: Schemas['IssueDetail']): AppThunk<void> {
@@ -32,7 +44,7 @@ export function cacheNewIssue(issue: Schemas['IssueDetail']): AppThunk<void> {
 export function cachePhoto(photo: Schemas['IssuePhoto'], path: string): AppThunk {
   return async (dispatch, _getState, { fileStorage, imageCache }) => {
     dispatch(
-      updateQueryData('getIssue', photo.issueId, (issue) => {
+      updateCachedIssue(photo.issueId, (issue) => {
         if (!hasRecord(issue.photos, photo)) issue.photoCount = issue.photos.push(photo);
       }),
     );
@@ -44,7 +56,7 @@ export function cachePhoto(photo: Schemas['IssuePhoto'], path: string): AppThunk
 export function cacheComment(comment: Schemas['IssueEvent']): AppThunk<void> {
   return (dispatch) => {
     dispatch(
-      updateQueryData('getIssue', comment.issueId, ({ events }) => {
+      updateCachedIssue(comment.issueId, ({ events }) => {
         if (!hasRecord(events, comment)) events.push(comment);
       }),
     );

@@ -56,6 +56,23 @@ it('displays a sent photo offline without ever having downloaded it', async () =
   expect(await loadPhotoWidth(phone, 'Photo 1 of 1')).toBe(100);
 });
 
+it('keeps a sent photo when a response that predates it arrives late', async () => {
+  const getIssuePattern = /^GET \/issues\/[\w-]+$/;
+  const { phone } = await arrangeIssuesTab();
+  const releasePhoto = phone.network.holdRequest(POST_PHOTO);
+  const releaseEarlierResponse = phone.network.holdResponse(getIssuePattern);
+  phone.network.injectFault(getIssuePattern, 'drop-request');
+  await sendReport(phone, 'Leak', [100]);
+  await waitFor(() => expect(phone.network.countOpenRequests(getIssuePattern)).toBe(1));
+  releasePhoto();
+  await waitForEmptyOutbox(phone);
+
+  releaseEarlierResponse();
+
+  await screen.findByText(/^You're offline\. Last updated/);
+  expect(await loadPhotoWidth(phone, 'Photo 1 of 1')).toBe(100);
+});
+
 it('stores 1 issue, 3 photos and 1 comment when Send is tapped twice and responses are lost', async () => {
   const { resident, phone } = await arrangeIssuesTab();
   phone.network.injectFault(POST_ISSUE, 'drop-response', 1);

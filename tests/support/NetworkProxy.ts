@@ -13,6 +13,8 @@ export type Fault =
   | 'forward'
   /** The request reaches the server once the promise resolves. */
   | Promise<void>
+  /** The server handles the request at once, but its response arrives only when the promise resolves. */
+  | { responseGate: Promise<void> }
   /** No response ever arrives. */
   | 'hang'
   /** The proxy answers in the server's place. */
@@ -75,6 +77,13 @@ export class NetworkProxy {
     return releaseRequest;
   }
 
+  /** Holds the response to the next request that matches `pattern`, and returns the function that releases it. */
+  holdResponse(pattern: RegExp) {
+    let releaseResponse = () => {};
+    this.injectFault(pattern, { responseGate: new Promise<void>((resolve) => (releaseResponse = resolve)) }, 1);
+    return releaseResponse;
+  }
+
   clearFaults() {
     this.rules = [];
   }
@@ -105,15 +114,17 @@ export class NetworkProxy {
     const fault = this.takeFault(requestLine);
 
     if (fault === 'drop-request') response.destroy();
-    else if (fault instanceof Promise) void fault.then(() => this.forwardRequest(request, response, false));
-    else if (typeof fault === 'object') response.writeHead(fault.status, fault.headers).end(fault.body);
-    else if (fault !== 'hang') this.forwardRequest(request, response, fault === 'drop-response');
+    else if (fault instanceof Promise) void fault.then(() => this.forwardRequest(request, response));
+    else if (typeof fault === 'object' && 'status' in fault)
+      response.writeHead(fault.status, fault.headers).end(fault.body);
+    else if (fault !== 'hang') this.forwardRequest(request, response, fault);
   }
 
-  private forwardRequest(request: IncomingMessage, response: ServerResponse, isResponseDropped: boolean) {
+  private forwardRequest(request: IncomingMessage, response: ServerResponse, fault?: Fault) {
     const options = { method: request.method, headers: request.headers, agent: false };
-    const upstreamRequest = http.request(this.targetUrl + request.url, options, (upstreamResponse) => {
-      if (isResponseDropped) return response.destroy();
+    const upstreamRequest = http.request(this.targetUrl + request.url, options, async (upstreamResponse) => {
+      if (fault === 'drop-response') return response.destroy();
+      if (typeof fault === 'object' && 'responseGate' in fault) await fault.responseGate;
       // Without keep-alive, a new process never reuses a socket that the proxy has closed.
       const headers = { ...upstreamResponse.headers, connection: 'close' };
       response.writeHead(upstreamResponse.statusCode ?? 502, headers).flushHeaders();
