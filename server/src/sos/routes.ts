@@ -4,7 +4,14 @@ import { requireRecord } from '../http/problems';
 import { defineRoute, type Route } from '../http/route';
 import { idParamsSchema } from '../http/schemas';
 import { hasOccupancy, requireOccupancy } from '../properties/access';
-import { cancelAlert, findAlert, findLatestAlert, raiseAlert, recordEarlyCancellation, setAlertLocation } from './queries';
+import {
+  cancelAlert,
+  findAlert,
+  findLatestAlert,
+  raiseAlert,
+  recordEarlyCancellation,
+  setAlertLocation,
+} from './queries';
 import { latestSosAlertSchema, sosAlertSchema, sosLocationSchema, sosRequestSchema, type SosAlert } from './schemas';
 
 async function requireAlert(database: Database, session: Session, id: string): Promise<SosAlert> {
