@@ -14,7 +14,10 @@ export function createApp(context: Context): Express {
   app.use(createRequestLogger(context.logger));
   app.use(setCommonHeaders);
 
-  for (const { spec, createHandler } of routes) {
+  // Express tries routes in order, so the reads, which are most of the traffic, come first.
+  const reads = routes.filter(({ spec }) => spec.method === 'get');
+  const writes = routes.filter(({ spec }) => spec.method !== 'get');
+  for (const { spec, createHandler } of [...reads, ...writes]) {
     app[spec.method](spec.path, ...createPageHeaderHandlers(spec), createHandler(context));
   }
 

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { TokenPair } from './schemas';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -11,5 +11,5 @@ export function createTokenPair(): TokenPair {
 }
 
 export function computeSha256(value: string): Buffer {
-  return createHash('sha256').update(value).digest();
+  return hash('sha256', value, 'buffer');
 }

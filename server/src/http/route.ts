@@ -49,21 +49,25 @@ export interface Route {
   createHandler: (context: Context) => RequestHandler;
 }
 
+/** `response.json` also negotiates a charset and checks freshness on every call, which no route needs. */
+function sendJson(response: Response, result: unknown): void {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(result));
+}
+
 async function runRoute<Params, Query, Body, Result, Extra>(
   definition: RouteDefinition<Params, Query, Body, Result, Extra>,
-  dependencies: Context & Extra,
-  request: Request,
-  response: Response,
+  input: Context & Extra & { request: Request; response: Response },
 ): Promise<void> {
+  const { request, response } = input;
   // Where a schema is absent, its type parameter is `unknown` and the value is undefined.
   const params = (definition.params && parseParams(definition.params, request.params)) as Params;
   const query = (definition.query && parseInput(definition.query, request.query)) as Query;
   if (definition.body) await readBody(definition.bodyFormat ?? JSON_BODY_FORMAT, request, response);
   const body = (definition.body && parseInput(definition.body, request.body ?? {})) as Body;
 
-  const result = await definition.handle({ ...dependencies, params, query, body, request, response });
+  const result = await definition.handle(Object.assign(input, { params, query, body }));
 
-  if (definition.result) response.json(result);
+  if (definition.result) sendJson(response, result);
   else if (!definition.responseContentType) response.status(204).end();
 }
 
@@ -78,7 +82,7 @@ export function defineRoute<Params, Query, Body, Result = void>(
     createHandler: (context) => async (request, response) => {
       const session = await authenticateRequest(context.database, request);
       if (isRateLimited) await consumeWriteAllowance(context.rateLimiters, session.residentId);
-      await runRoute(definition, { ...context, session }, request, response);
+      await runRoute(definition, { session, request, response, ...context });
     },
   };
 }
@@ -89,6 +93,6 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
   return {
     spec: definition,
     isPublic: true,
-    createHandler: (context) => (request, response) => runRoute(definition, context, request, response),
+    createHandler: (context) => (request, response) => runRoute(definition, { request, response, ...context }),
   };
 }
