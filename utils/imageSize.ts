@@ -1,4 +1,4 @@
-export const MAX_PHOTO_EDGE_PX = 1600;
+const MAX_PHOTO_EDGE_PX = 1600;
 
 interface ImageSize {
   width: number;

@@ -21,7 +21,7 @@ export interface TimelineStep {
   content?: ReactNode;
 }
 
-export function TimelineRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): ReactElement {
+function TimelineRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): ReactElement {
   const { t } = useTranslation();
   const { title, state, detail, icon, content } = step;
   const isUpcoming = state === 'upcoming';

@@ -3,7 +3,7 @@ import { getResidentPath } from '../storage/residentStorage';
 import { decodeValue, encodeValue, listStorageKeys } from '../storage/storedValues';
 
 // Android's AsyncStorage holds 6 MB in all and about 2 MB in one entry. The rest is left for the outbox.
-export const MAX_CACHE_BYTES = 3_000_000;
+const MAX_CACHE_BYTES = 3_000_000;
 export const MAX_ENTRY_BYTES = 1_000_000;
 
 export interface CachedResponse {

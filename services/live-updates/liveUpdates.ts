@@ -7,7 +7,7 @@ const MAX_BACKOFF_MS = 30_000;
 const STABLE_STREAM_MS = 10_000;
 
 export interface LiveUpdateOptions extends Pick<EventStreamOptions, 'apiClient' | 'signal'> {
-  /** Called whenever the stream opens: any change before that moment was missed. */
+  /** Called whenever the stream opens. A change before that moment was missed. */
   onConnect: () => void;
   onChange: (topics: Schemas['ChangeTopic'][]) => void;
 }

@@ -17,7 +17,7 @@ async function storeDeletionRequest(
 }
 
 // A failed mutation invalidates too, so a request whose response was lost still shows as pending.
-export const privacyApi = api.injectEndpoints({
+const privacyApi = api.injectEndpoints({
   endpoints: (build) => ({
     getDeletionRequest: build.query<LatestDeletionRequest, void>({
       query: () => ({ url }),

@@ -20,7 +20,7 @@ export interface ApiResponse {
 
 const MULTIPART_BOUNDARY = 'gatehouse-contract-test';
 
-export function getBodyContentType(operation: Operation) {
+function getBodyContentType(operation: Operation) {
   return Object.keys(operation.requestBody?.content ?? {})[0];
 }
 
