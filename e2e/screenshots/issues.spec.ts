@@ -27,31 +27,31 @@ test('issues in every status', async ({ page, backOffice }) => {
   await signInToHome(page, resident);
   await pressButton(page, '3 open issues');
   await waitForText(page, 'Street light out');
-  await captureScreen(page, 'issues-open');
+  await captureScreen(page, 'issues/issues-open');
 
   await getCard(page, 'Leak under the kitchen sink').click();
   await waitForPhotos(page, 2);
-  await captureScreen(page, 'issue-in-progress');
+  await captureScreen(page, 'issues/issue-in-progress');
   await pressButton(page, 'Photo 2 of 2');
-  await captureScreen(page, 'issue-photo-viewer');
+  await captureScreen(page, 'issues/issue-photo-viewer');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
 
   await getCard(page, 'Sprinkler runs all night').click();
   await pressButton(page, 'Withdraw issue');
-  await captureScreen(page, 'issue-withdraw');
+  await captureScreen(page, 'issues/issue-withdraw');
   await pressButton(page, 'Cancel');
   await setOffline(page, true);
   await waitForText(page, 'This needs a connection');
-  await captureScreen(page, 'issue-submitted-offline');
+  await captureScreen(page, 'issues/issue-submitted-offline');
   await setOffline(page, false);
   await pressButton(page, 'Back');
 
   await pressTab(page, 'Closed · 3');
-  await captureScreen(page, 'issues-closed');
+  await captureScreen(page, 'issues/issues-closed');
   await getCard(page, 'Side gate does not latch').click();
   await page.getByRole('button', { name: 'Reopen issue' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'issue-resolved');
+  await captureScreen(page, 'issues/issue-resolved');
 });
 
 test.describe('with the camera allowed', () => {
@@ -61,31 +61,31 @@ test.describe('with the camera allowed', () => {
     await signInToHome(page, await createOrdinaryResident(backOffice));
     await pressTab(page, 'Issues');
     await waitForText(page, 'No open issues');
-    await captureScreen(page, 'issues-empty');
+    await captureScreen(page, 'issues/issues-empty');
     await pressButton(page, 'Report issue');
-    await captureScreen(page, 'report-empty');
+    await captureScreen(page, 'issues/report-empty');
     await page.getByRole('radio', { name: 'Common area' }).click();
     await pressButton(page, 'Send report');
-    await captureScreen(page, 'report-errors');
+    await captureScreen(page, 'issues/report-errors');
 
     await page.getByLabel('Which common area?').fill('North gate');
     await fillReport(page, 'Side gate does not latch', 'Gate and access');
     await page.getByLabel('Description').fill('It swings open again after closing.');
     await chooseGalleryPhotos(page, [await renderPicture('gate'), await renderPicture('streetLight')]);
     await waitForPhotos(page, 2);
-    await captureScreen(page, 'report-filled');
+    await captureScreen(page, 'issues/report-filled');
 
     await pressButton(page, 'Camera');
     await page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor();
-    await captureScreen(page, 'camera');
+    await captureScreen(page, 'issues/camera');
     await pressButton(page, 'Take photo');
     await waitForText(page, 'Retake');
-    await captureScreen(page, 'camera-review');
+    await captureScreen(page, 'issues/camera-review');
     await pressButton(page, 'Close');
     await pressButton(page, 'Back');
-    await captureScreen(page, 'issues-draft');
+    await captureScreen(page, 'issues/issues-draft');
     await pressTab(page, 'Home');
-    await captureScreen(page, 'home-issue-tiles');
+    await captureScreen(page, 'issues/home-issue-tiles');
   });
 });
 
@@ -94,10 +94,10 @@ test('camera permission', async ({ page, backOffice }) => {
   await pressButton(page, 'Report an issue');
   await pressButton(page, 'Camera');
   await waitForText(page, 'Show us the problem');
-  await captureScreen(page, 'camera-explainer');
+  await captureScreen(page, 'issues/camera-explainer');
   await pressButton(page, 'Allow camera');
   await waitForText(page, 'Open phone settings');
-  await captureScreen(page, 'camera-denied');
+  await captureScreen(page, 'issues/camera-denied');
 });
 
 for (const [sourceName, refusal] of [
@@ -111,7 +111,7 @@ for (const [sourceName, refusal] of [
     await pressButton(page, 'Report an issue');
     await pressButton(page, sourceName);
     await waitForText(page, 'Open phone settings');
-    await captureScreen(page, `${sourceName.toLowerCase()}-${refusal}`);
+    await captureScreen(page, `issues/${sourceName.toLowerCase()}-${refusal}`);
   });
 }
 
@@ -126,7 +126,7 @@ test('outbox states', async ({ page, backOffice }) => {
   await failReports(400);
   await sendReport(page, 'Noise from the pump room', 'Other');
   await waitForText(page, 'Not sent');
-  await captureScreen(page, 'issue-rejected');
+  await captureScreen(page, 'issues/issue-rejected');
   await pressButton(page, 'Back');
 
   await failReports(500);
@@ -142,7 +142,7 @@ test('outbox states', async ({ page, backOffice }) => {
     await failedAttempt;
   }
   await waitForText(page, 'Not sent — retry');
-  await captureScreen(page, 'issue-exhausted');
+  await captureScreen(page, 'issues/issue-exhausted');
   await pressButton(page, 'Back');
 
   await setOffline(page, true);
@@ -153,16 +153,16 @@ test('outbox states', async ({ page, backOffice }) => {
   ]);
   await page.getByLabel('Add a comment').fill('The children can get out to the road.');
   await pressButton(page, 'Send comment');
-  await captureScreen(page, 'issue-queued');
+  await captureScreen(page, 'issues/issue-queued');
   await pressButton(page, 'Back');
-  await captureScreen(page, 'issues-outbox');
+  await captureScreen(page, 'issues/issues-outbox');
 
   await injectFault(page, /photos$/, 'hang');
   await setOffline(page, false);
   await waitForText(page, 'Sending photo 1 of 2');
-  await captureScreen(page, 'issues-sending');
+  await captureScreen(page, 'issues/issues-sending');
   await page.getByRole('button', { name: 'Discard', exact: true }).first().click();
-  await captureScreen(page, 'issues-discard');
+  await captureScreen(page, 'issues/issues-discard');
 });
 
 test('a refused photo', async ({ page, backOffice }) => {
@@ -176,9 +176,9 @@ test('a refused photo', async ({ page, backOffice }) => {
     await renderPicture('streetLight'),
   ]);
   await waitForText(page, 'Sent without 1 photo');
-  await captureScreen(page, 'issue-photo-refused');
+  await captureScreen(page, 'issues/issue-photo-refused');
   await pressButton(page, 'Edit');
-  await captureScreen(page, 'report-photos-only');
+  await captureScreen(page, 'issues/report-photos-only');
 });
 
 test('long text and five photos', async ({ page, backOffice }) => {
@@ -198,11 +198,11 @@ test('long text and five photos', async ({ page, backOffice }) => {
   await signInToHome(page, resident);
   await pressTab(page, 'Issues');
   await waitForText(page, 'Water is coming');
-  await captureScreen(page, 'issues-extreme');
+  await captureScreen(page, 'issues/issues-extreme');
   await getCard(page, 'Water is coming').click();
   await waitForPhotos(page, 5);
   await page.getByLabel('Add a comment').fill('Too long. '.repeat(101));
-  await captureScreen(page, 'issue-extreme');
+  await captureScreen(page, 'issues/issue-extreme');
 });
 
 for (const fault of ['hang', 'server-error', 'no-connection'] as const) {
@@ -210,7 +210,7 @@ for (const fault of ['hang', 'server-error', 'no-connection'] as const) {
     await injectFault(page, /^\/issues/, fault);
     await signInToHome(page, await createResident(backOffice));
     await pressTab(page, 'Issues');
-    await captureScreen(page, `issues-${fault}`);
+    await captureScreen(page, `issues/issues-${fault}`);
   });
 
   test(`detail with nothing cached: ${fault}`, async ({ page, backOffice }) => {
@@ -220,7 +220,7 @@ for (const fault of ['hang', 'server-error', 'no-connection'] as const) {
     await signInToHome(page, resident);
     await pressTab(page, 'Issues');
     await getCard(page, 'Street light out').click();
-    await captureScreen(page, `issue-${fault}`);
+    await captureScreen(page, `issues/issue-${fault}`);
   });
 }
 
@@ -233,7 +233,7 @@ test('query a charge', async ({ page, backOffice }) => {
     .getByRole('button', { name: /levy.*\. Balance/i })
     .first()
     .click();
-  await captureScreen(page, 'statement-line');
+  await captureScreen(page, 'issues/statement-line');
   await pressButton(page, 'Query this charge');
-  await captureScreen(page, 'report-charge-query');
+  await captureScreen(page, 'issues/report-charge-query');
 });
