@@ -4,7 +4,14 @@ import { createResident } from '../../server/tests/support/fixtures';
 import { createJpeg, getTopRightColor } from '../../server/tests/support/images';
 import { listStoredIssues } from '../../server/tests/support/storedIssues';
 import { injectFault, pressButton, pressTab, signInToHome, waitForText } from '../support/actions';
-import { chooseGalleryPhotos, fillReport, getCard, setOffline, waitForPhotos } from '../support/issueActions';
+import {
+  chooseGalleryPhotos,
+  fillReport,
+  getCard,
+  setOffline,
+  takePhoto,
+  waitForPhotos,
+} from '../support/issueActions';
 import { expect, test } from '../support/test';
 
 test.use({ permissions: ['camera'] });
@@ -63,9 +70,9 @@ test('a resident retakes a photo with the in-app camera and sends one', async ({
   await fillReport(page, 'Cracked tile');
 
   await pressButton(page, 'Camera');
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
   await pressButton(page, 'Retake');
-  await pressButton(page, 'Take photo');
+  await takePhoto(page);
   await pressButton(page, 'Use photo');
   await waitForPhotos(page, 1);
   await pressButton(page, 'Send report');

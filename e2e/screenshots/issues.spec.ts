@@ -6,7 +6,14 @@ import { addStaffComment, insertIssue, insertIssuePhoto } from '../../server/dev
 import { createResident } from '../../server/tests/support/fixtures';
 import { injectFault, pressButton, pressTab, signInToHome, waitForText } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
-import { chooseGalleryPhotos, fillReport, getCard, setOffline, waitForPhotos } from '../support/issueActions';
+import {
+  chooseGalleryPhotos,
+  fillReport,
+  getCard,
+  setOffline,
+  takePhoto,
+  waitForPhotos,
+} from '../support/issueActions';
 import { createExtremeResident, createOrdinaryResident } from '../support/residents';
 import { test } from '../support/test';
 
@@ -78,7 +85,7 @@ test.describe('with the camera allowed', () => {
     await pressButton(page, 'Camera');
     await page.getByRole('button', { name: 'Take photo', disabled: false }).waitFor();
     await captureScreen(page, 'issues/camera');
-    await pressButton(page, 'Take photo');
+    await takePhoto(page);
     await waitForText(page, 'Retake');
     await captureScreen(page, 'issues/camera-review');
     await pressButton(page, 'Close');

@@ -31,3 +31,9 @@ export async function setOffline(page: Page, isOffline: boolean) {
     (navigator as Navigator & { connection?: EventTarget }).connection?.dispatchEvent(new Event('change')),
   );
 }
+
+/** In a browser, expo-camera reports that it is ready before its video has a frame to capture. */
+export async function takePhoto(page: Page) {
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
+  await pressButton(page, 'Take photo');
+}
