@@ -4,6 +4,8 @@ import { ApiError, getApiFailure, SESSION_ENDED_FAILURE } from './apiFailure';
 import type { Schemas } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+// Below the SOS retry interval, because an SOS attempt may wait for a refresh.
+const REFRESH_TIMEOUT_MS = 8_000;
 
 type TokenPair = Schemas['TokenPair'];
 export type SessionEndCause = 'expired' | 'accountDeleted';
@@ -78,7 +80,12 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionEnd }: ApiClie
   async function refreshTokens(session: Session): Promise<void> {
     try {
       const data = { refreshToken: session.tokens.refreshToken };
-      session.tokens = await requestPublic<TokenPair>({ method: 'post', url: '/auth/refresh', data });
+      session.tokens = await requestPublic<TokenPair>({
+        method: 'post',
+        url: '/auth/refresh',
+        data,
+        timeout: REFRESH_TIMEOUT_MS,
+      });
       if (session === currentSession) await tokenStorage.save(session.tokens);
     } catch (error) {
       if (getApiFailure(error).code === 'invalid_token') reportSessionEnd(session, 'expired');
