@@ -39,6 +39,12 @@ export function QueryList<Item extends ListItem>(props: QueryListProps<Item>): R
   const { t } = useTranslation();
   const colors = useThemeColors();
   const queries = [query, ...headerQueries];
+  // Try again covers the header's queries too.
+  const retryQuery = {
+    ...query,
+    isFetching: queries.some(({ isFetching }) => isFetching),
+    refetch: () => queries.map(({ refetch }) => refetch()),
+  };
   const isGone = query.currentData !== undefined && getVisibleData(query) === undefined;
 
   return (
@@ -61,7 +67,7 @@ export function QueryList<Item extends ListItem>(props: QueryListProps<Item>): R
         </View>
       }
       ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton}>
+        <QueryState query={retryQuery} skeleton={skeleton}>
           {() => empty}
         </QueryState>
       }

@@ -38,6 +38,9 @@ export function FinancesScreen(): ReactElement {
   const accountQuery = useGetAccountQuery(propertyId);
   const leviesQuery = useListLeviesInfiniteQuery(propertyId);
   const statementsQuery = useListStatementsInfiniteQuery(propertyId);
+  const listQuery = section === 'levies' ? leviesQuery : statementsQuery;
+  // The list's failure then speaks for both, and its Try again refetches both.
+  const haveBothFailed = [accountQuery, listQuery].every(({ error, currentData }) => error && !currentData);
   const levies = getPageItems(leviesQuery).map((levy) => applyDueDate(levy, today));
   const openLevy = levies.find(({ id }) => id === openLevyId);
 
@@ -53,7 +56,7 @@ export function FinancesScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title={t('finances.title')} action={howToPayButton} />}>
       <QueryList
-        query={section === 'levies' ? leviesQuery : statementsQuery}
+        query={listQuery}
         headerQueries={[accountQuery]}
         items={
           section === 'levies'
@@ -63,9 +66,11 @@ export function FinancesScreen(): ReactElement {
         renderItem={(item) => item.render()}
         header={
           <>
-            <QueryState query={accountQuery} skeleton={<BalanceCardSkeleton />} isSection>
-              {(account) => <AccountSummary account={account} />}
-            </QueryState>
+            {!haveBothFailed && (
+              <QueryState query={accountQuery} skeleton={<BalanceCardSkeleton />} isSection>
+                {(account) => <AccountSummary account={account} />}
+              </QueryState>
+            )}
             <SegmentedControl
               label={t('finances.title')}
               options={SECTIONS.map((value) => ({ value, label: t(`finances.sections.${value}`) }))}

@@ -74,6 +74,10 @@ test('empty', async ({ page, backOffice }) => {
   await waitForText(page, 'No levies yet');
   await captureScreen(page, 'finances/levies-empty');
 
+  await pressTab(page, 'Statements');
+  await waitForText(page, 'No statements yet');
+  await captureScreen(page, 'finances/statements-empty');
+
   await pressButton(page, 'How to pay');
   await waitForText(page, 'No payment details yet');
   await captureScreen(page, 'finances/how-to-pay-empty');
@@ -83,7 +87,17 @@ for (const fault of ['hang', 'server-error', 'no-connection'] as const) {
   test(`nothing cached: ${fault}`, async ({ page, backOffice }) => {
     await injectFault(page, FINANCE_PATHS, fault);
     await signInToHome(page, await createResident(backOffice));
+    await captureScreen(page, `finances/home-${fault}`);
     await pressTab(page, 'Finances');
     await captureScreen(page, `finances/uncached-${fault}`);
+  });
+
+  test(`statement not cached: ${fault}`, async ({ page, backOffice }) => {
+    await injectFault(page, /^\/statements\/./, fault);
+    await signInToHome(page, await createOrdinaryResident(backOffice));
+    await pressTab(page, 'Finances');
+    await pressTab(page, 'Statements');
+    await page.getByRole('button', { name: ' statement, ' }).first().click();
+    await captureScreen(page, `finances/statement-${fault}`);
   });
 }

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { insertLevyCharge, setBalance } from '../../server/dev/back-office/finances';
 import { createResident } from '../../server/tests/support/fixtures';
 import { pressButton, pressTab, signInToHome, waitUntilStored } from '../support/actions';
 import { backOffice } from '../support/database';
-import { createPhone } from '../support/phone';
+import { createPhone, type Phone } from '../support/phone';
 import { arrangeStatement, createLines, openStatement } from './statementScenario';
 
 async function arrangeCachedAccount() {
@@ -87,16 +87,40 @@ it('keeps a cached statement that no screen showed when the app returned to the 
   expect(await screen.findByText('Line 1')).toBeOnTheScreen();
 });
 
-it('offers Try again when nothing is cached and the server fails', async () => {
-  const resident = await createResident(backOffice);
-  await setBalance(backOffice, resident.propertyId, '321.00');
-  const phone = await createPhone();
-  phone.network.injectFault(/\/account$/, { status: 500 });
-  await signInToHome(resident, { phone });
-  await screen.findByText("We couldn't load this");
-  phone.network.clearFaults();
+describe('when nothing is cached and the server fails', () => {
+  async function arrangeFailingRequests(pattern: RegExp) {
+    const resident = await createResident(backOffice);
+    await setBalance(backOffice, resident.propertyId, '321.00');
+    const phone = await createPhone();
+    // An open event stream would refetch by itself.
+    phone.network.injectFault(/\/events$/, 'hang');
+    phone.network.injectFault(pattern, { status: 500 });
+    return signInToHome(resident, { phone });
+  }
 
-  await pressButton('Try again');
+  async function pressTryAgainAfterRecovery({ network }: Phone) {
+    const button = await screen.findByRole('button', { name: 'Try again', disabled: false });
+    network.clearFaults();
+    fireEvent.press(button);
+  }
 
-  expect(await screen.findByText('R 321.00')).toBeOnTheScreen();
+  it('loads the balance with Try again on Home', async () => {
+    const phone = await arrangeFailingRequests(/\/account$/);
+
+    await pressTryAgainAfterRecovery(phone);
+
+    expect(await screen.findByText('R 321.00')).toBeOnTheScreen();
+  });
+
+  it('loads both the balance and the levies with one Try again in Finances', async () => {
+    const phone = await arrangeFailingRequests(/\/(account|levies)/);
+    await pressTab('Finances');
+    await screen.findByRole('heading', { name: "We couldn't load this" });
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+
+    await pressTryAgainAfterRecovery(phone);
+
+    expect(await screen.findByText('R 321.00')).toBeOnTheScreen();
+    expect(await screen.findByText('No levies yet')).toBeOnTheScreen();
+  });
 });
