@@ -5,15 +5,16 @@ import { startLiveUpdateListener } from './live-updates/liveUpdateListener';
 import { startNoticeReadListeners } from './notices/noticeReadListeners';
 import { startOutbox } from './outbox/outboxSender';
 import { startPropertyListeners } from './properties/propertyListeners';
+import { startBannerListeners } from './push/banner';
 import { startDeviceRegistration } from './push/deviceRegistration';
-import { startBannerTimeout, startNotificationOpening } from './push/pushMessages';
+import { startNotificationOpening } from './push/pushMessages';
 import { startExpiredSessionChecks } from './session/expiredSessions';
 import { startLogoutRetries } from './session/pendingLogouts';
 import { startSosListeners } from './sos/sosListeners';
 import type { StartListening } from './types';
 
 export function startListeners(startListening: StartListening): void {
-  startBannerTimeout(startListening);
+  startBannerListeners(startListening);
   startCachePersistence(startListening);
   startDeviceRegistration(startListening);
   startExpiredSessionChecks(startListening);

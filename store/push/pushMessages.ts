@@ -9,9 +9,7 @@ import { switchProperty } from '../properties/propertyThunks';
 import { selectResidentId } from '../session/sessionSlice';
 import { toastShown } from '../toastSlice';
 import type { AppThunk, ListenerApi, RootState, StartListening } from '../types';
-import { bannerDismissed, bannerShown, notificationOpened, selectBannerMessage, targetResolved } from './pushSlice';
-
-const BANNER_TIMEOUT_MS = 8000;
+import { messageReceived, notificationOpened, targetResolved } from './pushSlice';
 
 const TAGS_BY_KIND: Record<PushKind, (typeof TAG_TYPES)[number][]> = {
   statement: ['Statements', 'Account', 'Levies'],
@@ -26,8 +24,8 @@ export function subscribeToPushMessages(): AppThunk<() => void> {
   return (dispatch, getState, { pushGateway }) => {
     const unsubscribeMessages = pushGateway.onMessage((message) => {
       if (!selectResidentId(getState()) || !selectIsForeground(getState())) return;
+      dispatch(messageReceived(message));
       dispatch(api.util.invalidateTags(TAGS_BY_KIND[message.target.kind]));
-      dispatch(bannerShown(message));
     });
     const unsubscribeOpens = pushGateway.onOpen((target) => dispatch(notificationOpened(target)));
     return () => {
@@ -35,18 +33,6 @@ export function subscribeToPushMessages(): AppThunk<() => void> {
       unsubscribeOpens();
     };
   };
-}
-
-export function startBannerTimeout(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state, previousState) => selectBannerMessage(state) !== selectBannerMessage(previousState),
-    effect: async (_action, { cancelActiveListeners, dispatch, extra, getState, pause, signal }) => {
-      cancelActiveListeners();
-      if (!selectBannerMessage(getState())) return;
-      await pause(extra.clock.wait(BANNER_TIMEOUT_MS, signal));
-      dispatch(bannerDismissed());
-    },
-  });
 }
 
 /** A notice belongs to the whole estate, so the active property is kept if it is in that estate. */

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Schemas } from '@/services/api/types';
 import type { PermissionState } from '@/services/device/permissions';
@@ -22,6 +22,9 @@ const initialState: PushState = {
   preferences: { statements: true, notices: true, issues: true, reminders: true },
   syncStatus: 'synced',
 };
+
+/** A push message has arrived while the app is in the foreground. */
+export const messageReceived = createAction<PushMessage>('push/messageReceived');
 
 export const pushSlice = createSlice({
   name: 'push',

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createScriptedMessage } from '@/dev/stand-ins/scriptedMessages';
 import { insertLevyCharge, insertStatement } from '../../server/dev/back-office/finances';
+import { insertIssue } from '../../server/dev/back-office/issues';
 import { insertNotice } from '../../server/dev/back-office/notices';
 import { endOccupancy } from '../../server/dev/back-office/residents';
 import { addOccupancy, createResident, getRelativeDate } from '../../server/tests/support/fixtures';
-import { findHome, pressButton, submitSignIn } from '../support/actions';
+import { findHome, pressButton, submitSignIn, waitUntilStored } from '../support/actions';
 import { backOffice } from '../support/database';
 import {
   BANNER_NAME,
@@ -31,6 +32,19 @@ async function signInWithTwoProperties() {
 async function signInWithOneProperty() {
   const resident = await createResident(backOffice);
   return { resident, phone: await signInWithPush(resident) };
+}
+
+/** Resolves once the issue's detail is cached with the status "Submitted". */
+async function signInWithCachedIssue() {
+  const resident = await createResident(backOffice);
+  const issueId = await insertIssue(backOffice, { ...resident, title: 'Gate motor stuck' });
+  const phone = await signInWithPush(resident);
+  await waitUntilStored(phone, 'getIssue');
+  return { issueId, phone };
+}
+
+function startIssueWork(issueId: string) {
+  return backOffice.query("UPDATE issues SET status = 'in_progress' WHERE id = $1", [issueId]);
 }
 
 async function signOut() {
@@ -90,6 +104,54 @@ describe('the banner', () => {
     act(() => phone.pushGateway.emitMessage(reminder));
 
     expect(await findBanner()).toHaveTextContent(/Security has seen your SOS/);
+  });
+});
+
+describe("an issue update's banner", () => {
+  const ISSUE_REQUEST = /^GET \/issues\/[^/]+$/;
+
+  test('waits until the cache has the update', async () => {
+    const { issueId, phone } = await signInWithCachedIssue();
+    phone.network.injectFault(ISSUE_REQUEST, 'hang');
+
+    await startIssueWork(issueId);
+    await waitForDelivery(phone);
+
+    expect(screen.queryByRole('button', { name: BANNER_NAME })).not.toBeOnTheScreen();
+  });
+
+  test('opens the updated issue without a further response', async () => {
+    const { issueId, phone } = await signInWithCachedIssue();
+    await startIssueWork(issueId);
+    const banner = await findBanner();
+    phone.network.injectFault(ISSUE_REQUEST, 'hang');
+
+    fireEvent.press(banner);
+
+    expect(await screen.findByHintText('Current step')).toHaveTextContent('In progress');
+  });
+
+  test('is not shown after its resident has signed out', async () => {
+    const { issueId, phone } = await signInWithCachedIssue();
+    phone.network.injectFault(ISSUE_REQUEST, 'hang');
+    await startIssueWork(issueId);
+    await waitForDelivery(phone);
+    await signOut();
+
+    await act(async () => phone.clock.advance(3000));
+
+    expect(screen.queryByRole('button', { name: BANNER_NAME })).not.toBeOnTheScreen();
+  });
+
+  test('appears after 3 seconds if the issue does not load', async () => {
+    const { issueId, phone } = await signInWithCachedIssue();
+    phone.network.injectFault(ISSUE_REQUEST, 'hang');
+    await startIssueWork(issueId);
+    await waitForDelivery(phone);
+
+    phone.clock.advance(3000);
+
+    expect(await findBanner()).toHaveTextContent(/Your issue is in progress/);
   });
 });
 
