@@ -1,19 +1,10 @@
-export const PUSH_KINDS = ['statement', 'notice', 'issue', 'reminder', 'sos'] as const;
-export type PushKind = (typeof PUSH_KINDS)[number];
+import type { Schemas } from '../api/types';
 
-/** The record that a message is about. */
-export interface PushTarget {
-  kind: PushKind;
-  recordId: string;
-  estateId: string;
-  propertyId: string;
-}
+export type PushMessage = Schemas['PushMessage'];
+export type PushTarget = Schemas['PushTarget'];
+export type PushKind = PushTarget['kind'];
 
-export interface PushMessage {
-  title: string;
-  body: string;
-  target: PushTarget;
-}
+export const PUSH_KINDS: PushKind[] = ['statement', 'notice', 'issue', 'reminder', 'sos'];
 
 /** Returns undefined for data that this version cannot open, such as a kind that a newer server sends. */
 export function parsePushTarget(data: Record<string, unknown> | null | undefined): PushTarget | undefined {

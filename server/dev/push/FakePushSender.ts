@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
-import type { PushDevice, PushMessage, PushSender, SendResult } from '../../src/push/pushSender';
+import type { PushDevice, PushSender, SendResult } from '../../src/push/pushSender';
+import type { PushMessage } from '../../src/push/schemas';
 
 // A token whose app never polls again keeps only its latest messages.
 const MAX_PENDING_COUNT = 20;

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { sql } from 'kysely';
 import type { Database } from '../../src/database/connection';
-import type { PushTarget } from '../../src/push/pushSender';
+import type { PushTarget } from '../../src/push/schemas';
 import type { FakePushSender } from './FakePushSender';
 
 // Short, because the server waits for open requests when it shuts down.

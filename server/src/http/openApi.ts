@@ -1,4 +1,5 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { pushMessageSchema } from '../push/schemas';
 import { problemSchema } from './problems';
 import { JSON_BODY_FORMAT } from './requestBody';
 import type { Route, RouteSpec } from './route';
@@ -52,7 +53,8 @@ export function createOpenApiDocument(routes: Route[]): object {
   registry.registerComponent('securitySchemes', 'accessToken', { type: 'http', scheme: 'bearer' });
   for (const route of routes) registry.registerPath(describeRoute(route));
 
-  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+  // No route returns a push message, but the app's type for it is generated from this document too.
+  return new OpenApiGeneratorV31([...registry.definitions, pushMessageSchema]).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Gatehouse API', version: '1.0.0' },
   });

@@ -8,10 +8,10 @@ import {
   isTransientStatus,
   SEND_TIMEOUT_MS,
   type PushDevice,
-  type PushMessage,
   type PushSender,
   type SendResult,
 } from './pushSender';
+import type { PushMessage } from './schemas';
 
 // APNs refuses a provider token older than 60 minutes, and one renewed more often than every 20.
 const PROVIDER_TOKEN_LIFETIME_MS = 40 * 60_000;

@@ -7,10 +7,10 @@ import {
   isTransientStatus,
   SEND_TIMEOUT_MS,
   type PushDevice,
-  type PushMessage,
   type PushSender,
   type SendResult,
 } from './pushSender';
+import type { PushMessage } from './schemas';
 
 const MESSAGING_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const RENEWAL_MARGIN_SECONDS = 300;

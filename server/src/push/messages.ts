@@ -1,5 +1,5 @@
 import type { PushEvent } from './pushEvent';
-import type { PushMessage } from './pushSender';
+import type { PushMessage } from './schemas';
 import type { Recipient } from './recipients';
 
 // This text shows on the lock screen, so it quotes no amount, levy description or comment.

@@ -15,5 +15,4 @@ export const fanOutSchema = z.object({ event: pushEventSchema });
 export const deliverySchema = z.object({ event: pushEventSchema, deviceId: idSchema, retryCount: z.int().default(0) });
 
 export type PushEvent = z.infer<typeof pushEventSchema>;
-export type PushKind = PushEvent['kind'];
 export type Delivery = z.infer<typeof deliverySchema>;

@@ -1,25 +1,11 @@
 import type { DevicePlatform } from '../database/schema.generated';
-import type { PushKind } from './pushEvent';
+import type { PushMessage, PushTarget } from './schemas';
 
 export const SEND_TIMEOUT_MS = 10_000;
 
 export interface PushDevice {
   token: string;
   platform: DevicePlatform;
-}
-
-/** The record that the app opens. */
-export interface PushTarget {
-  kind: PushKind;
-  recordId: string;
-  estateId: string;
-  propertyId: string;
-}
-
-export interface PushMessage {
-  title: string;
-  body: string;
-  target: PushTarget;
 }
 
 export type SendResult =

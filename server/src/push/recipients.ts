@@ -2,7 +2,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import type { NotificationPreferences } from '../devices/schemas';
 import { IS_UNPAID } from '../finances/levyRules';
-import type { PushEvent, PushKind } from './pushEvent';
+import type { PushEvent } from './pushEvent';
+import type { PushKind } from './schemas';
 import type { PushDevice } from './pushSender';
 import { countDaysUntilDue, deriveReminderStage } from './reminderRules';
 

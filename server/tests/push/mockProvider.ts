@@ -9,7 +9,7 @@ import path from 'node:path';
 import { text as readText } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { parseConfig } from '../../src/config';
-import type { PushMessage } from '../../src/push/pushSender';
+import type { PushMessage } from '../../src/push/schemas';
 
 export const MESSAGE: PushMessage = {
   title: 'Wasser aus 🚧',

@@ -9,7 +9,8 @@ import { closeContext, createContext } from '../../src/context';
 import type { NotificationPreferences } from '../../src/devices/schemas';
 import { createTaskList, createWorkerLogger, createWorkerPool } from '../../src/jobs/worker';
 import { createLogger } from '../../src/logger';
-import type { PushDevice, PushMessage, PushSender, SendResult } from '../../src/push/pushSender';
+import type { PushDevice, PushSender, SendResult } from '../../src/push/pushSender';
+import type { PushMessage } from '../../src/push/schemas';
 import { connectDatabaseOwner } from '../support/databaseOwner';
 import { createResident, type ResidentOptions } from '../support/fixtures';
 
