@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 interface MessageProps {
-  picture: ReactNode;
+  picture?: ReactNode;
   title: string;
   message?: string;
 }
@@ -12,7 +12,7 @@ interface MessageProps {
 export function Message({ picture, title, message }: MessageProps): ReactElement {
   return (
     <View className="items-center gap-1.5">
-      <View className="mb-2.5 w-full items-center">{picture}</View>
+      {picture !== undefined && <View className="mb-2.5 w-full items-center">{picture}</View>}
       <Text role="heading" variant="heading" className="text-center">
         {title}
       </Text>

@@ -9,8 +9,6 @@ import {
   useListStatementsInfiniteQuery,
 } from '@/store/api/financesApi';
 import { Button } from '../common/Button';
-import { StatementIllustration } from '../common/illustrations/StatementIllustration';
-import { MessageState } from '../common/MessageState';
 import { QueryList } from '../common/QueryList';
 import { QueryState } from '../common/QueryState';
 import { getPageItems } from '../common/queryStatus';
@@ -20,6 +18,7 @@ import { RowsSkeleton } from '../common/Skeleton';
 import { TabHeader } from '../common/TabHeader';
 import { AccountSummary } from './AccountSummary';
 import { BalanceCardSkeleton } from './BalanceCard';
+import { FinancesEmptyState } from './FinancesEmptyState';
 import { createLevyItems } from './levyItems';
 import { LevySheet } from './LevySheet';
 import { applyDueDate } from './levyStatus';
@@ -80,13 +79,7 @@ export function FinancesScreen(): ReactElement {
           </>
         }
         skeleton={<RowsSkeleton />}
-        empty={
-          <MessageState
-            picture={<StatementIllustration />}
-            title={t(`finances.${section}.empty.title`)}
-            message={t(`finances.${section}.empty.message`)}
-          />
-        }
+        empty={<FinancesEmptyState section={section} />}
       />
       {openLevy && <LevySheet levy={openLevy} onClose={() => setOpenLevyId(undefined)} />}
     </Screen>
