@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { createRateLimiters, type RateLimiters } from './auth/rateLimits';
 import type { Config } from './config';
-import { createDatabase, createPool, type Database } from './database/connection';
+import { BULK_POOL_OPTIONS, createDatabase, createPool, type Database } from './database/connection';
 import { EventHub } from './live-updates/EventHub';
 import { createPushSender } from './push/createPushSender';
 import type { PushSender } from './push/pushSender';
@@ -11,6 +11,8 @@ export interface Context {
   config: Config;
   logger: Logger;
   database: Database;
+  /** For a statement that may queue tens of thousands of jobs, which can exceed the timeouts of `database`. */
+  bulkDatabase: Database;
   rateLimiters: RateLimiters;
   eventHub: EventHub;
   pushSender: PushSender;
@@ -22,6 +24,7 @@ export function createContext(config: Config, logger: Logger, pushSender = creat
     config,
     logger,
     database: createDatabase(pool),
+    bulkDatabase: createDatabase(createPool(config.DATABASE_URL, logger, BULK_POOL_OPTIONS)),
     rateLimiters: createRateLimiters(pool),
     eventHub: new EventHub(config.DATABASE_URL, logger),
     pushSender,
@@ -31,5 +34,5 @@ export function createContext(config: Config, logger: Logger, pushSender = creat
 export async function closeContext(context: Context): Promise<void> {
   await context.eventHub.close();
   context.pushSender.close();
-  await context.database.destroy();
+  await Promise.all([context.database.destroy(), context.bulkDatabase.destroy()]);
 }

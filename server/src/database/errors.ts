@@ -1,10 +1,11 @@
 import { DatabaseError } from 'pg';
 
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention (includes statement timeout).
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
-// pg reports socket failures and pool timeouts as plain errors.
+// 25P03 is idle_in_transaction_session_timeout.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57|25P03)/;
+// pg reports socket failures and its own timeouts as plain errors.
 const CONNECTION_FAILURE_PATTERN =
-  /E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|connect ENOENT|Connection terminated|timeout exceeded when trying to connect|not queryable/;
+  /E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|connect ENOENT|Connection terminated|timeout exceeded when trying to connect|timeout expired|Query read timeout|not queryable/;
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');

@@ -23,8 +23,8 @@ class PreparingClient implements PostgresPoolClient {
     return this.client.query({ name: getStatementName(text), text, values: [...values] });
   }
 
-  release(): void {
-    this.client.release();
+  release(shouldDestroy?: boolean): void {
+    this.client.release(shouldDestroy);
   }
 }
 

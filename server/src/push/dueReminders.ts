@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { getEstateDate, IS_UNPAID } from '../finances/levyRules';
-import { addDeliveryJobs, runBulkStatement } from './deliveryQueue';
+import { addDeliveryJobs } from './deliveryQueue';
 import { isPreferenceOn } from './recipients';
 import { deriveReminderStage, isPastReminderTime, REMINDER_LEAD_DAYS } from './reminderRules';
 
@@ -10,7 +10,7 @@ export async function queueDueReminders(database: Database): Promise<void> {
   // Every estate's date is within a day of UTC's. These bounds let the query use levy_charges_due_date_index.
   const utcDate = getEstateDate('UTC');
   const stage = deriveReminderStage();
-  const statement = sql`
+  await sql`
     WITH new_reminders AS (
       INSERT INTO due_reminders (levy_charge_id, resident_id, due_date, stage)
       SELECT levy_charges.id, resident_id, due_date, ${stage}
@@ -31,6 +31,5 @@ export async function queueDueReminders(database: Database): Promise<void> {
       )
       FROM new_reminders JOIN device_tokens USING (resident_id) WHERE ${isPreferenceOn('reminder')}
     `)}
-  `;
-  await runBulkStatement(database, statement);
+  `.execute(database);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { deleteDevice } from '../devices/queries';
-import { addDeliveryJobs, runBulkStatement } from './deliveryQueue';
+import { addDeliveryJobs } from './deliveryQueue';
 import { composeMessage } from './messages';
 import { deliverySchema, fanOutSchema, type Delivery } from './pushEvent';
 import type { SendResult } from './pushSender';
@@ -12,12 +12,13 @@ const FIRST_RETRY_DELAY_SECONDS = 10;
 export const MAX_RETRY_COUNT = 11;
 
 /** Turns an event that a trigger queued into one delivery per device. */
-export async function fanOutPush({ database }: Context, payload: unknown): Promise<void> {
+export async function fanOutPush({ database, bulkDatabase }: Context, payload: unknown): Promise<void> {
   const { event } = fanOutSchema.parse(payload);
   const deliveries = sql`
     SELECT json_build_object('event', ${JSON.stringify(event)}::json, 'deviceId', "deviceId")
     FROM (${selectRecipients(event)}) AS recipients`;
-  await runBulkStatement(database, addDeliveryJobs(deliveries));
+  // A notice reaches a whole estate, and any other event one property.
+  await addDeliveryJobs(deliveries).execute(event.kind === 'notice' ? bulkDatabase : database);
 }
 
 /** Queues a new job rather than failing this one, because graphile-worker's own backoff cannot honour Retry-After. */
