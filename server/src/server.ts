@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import type { Express } from 'express';
 import { createApp } from './app';
 import type { Config } from './config';
@@ -16,6 +15,11 @@ export interface ServerOptions {
   wrapApp?: (app: Express, context: Context) => Express;
   /** Replaces the sender that `config` describes. */
   pushSender?: PushSender;
+}
+
+/** The listeners stay registered, because a repeated signal with none would terminate the process mid-shutdown. */
+function waitForTerminationSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
 /** A client retries a request that this interrupts, and JobRecovery releases the jobs. */
@@ -37,7 +41,7 @@ export async function runServer({ config, wrapApp = (app) => app, pushSender }: 
   await startListening(server, config);
   logger.info({ host: config.HOST, port: config.PORT }, 'listening');
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await waitForTerminationSignal();
   logger.info('shutting down');
   scheduleForcedExit(context);
   await Promise.all([closeHttpServer(server), context.eventHub.close(), worker.stop()]);

@@ -19,7 +19,6 @@ interface ChangeListenerOptions {
 export class ChangeListener {
   private connection?: { client: Client; listening: Promise<void> };
   private reconnectTimer?: NodeJS.Timeout;
-  private pingTimer?: NodeJS.Timeout;
 
   constructor(private readonly options: ChangeListenerOptions) {}
 
@@ -39,10 +38,11 @@ export class ChangeListener {
 
   async stop(): Promise<void> {
     clearTimeout(this.reconnectTimer);
-    clearInterval(this.pingTimer);
-    const client = this.connection?.client;
+    const { connection } = this;
     this.connection = undefined;
-    await client?.end();
+    // pg never settles a connect() that end() interrupts.
+    await connection?.listening.catch(() => undefined);
+    await connection?.client.end();
   }
 
   private async listen(client: Client): Promise<void> {
@@ -57,7 +57,8 @@ export class ChangeListener {
       throw error;
     }
     // A connection that only listens would never notice that its peer has gone, as in a failover.
-    this.pingTimer = setInterval(() => void client.query('SELECT 1').catch(handleError), PING_INTERVAL_MS).unref();
+    const pingTimer = setInterval(() => void client.query('SELECT 1').catch(handleError), PING_INTERVAL_MS).unref();
+    client.on('end', () => clearInterval(pingTimer));
     this.options.onConnect();
   }
 

@@ -35,6 +35,23 @@ describe('on SIGTERM', PROCESS_TEST_OPTIONS, () => {
     expect([streamClosure, response.statusCode, child.exitCode]).toEqual(['ended', 201, 0]);
   });
 
+  // A supervisor may signal every process of the service, and npm then forwards its own signal too.
+  it('finishes a request in flight although the signal is repeated', async () => {
+    const { startInstance, createSignedInResident } = await createDeployment();
+    const { url, child } = await startInstance();
+    const { accessToken, propertyId } = await createSignedInResident(url);
+    const stream = await openEventStream(url, accessToken);
+    const request = await beginRequest(url, accessToken);
+    child.kill('SIGTERM');
+    await stream.closure;
+
+    child.kill('SIGTERM');
+    request.end(JSON.stringify(createIssueBody(propertyId)));
+
+    const [response] = (await once(request, 'response')) as [IncomingMessage];
+    expect(response.statusCode).toBe(201);
+  });
+
   it('exits with 1 after SHUTDOWN_TIMEOUT_SECONDS if a request never finishes', async () => {
     const { startInstance, createSignedInResident } = await createDeployment();
     const { url, child, stop } = await startInstance({ SHUTDOWN_TIMEOUT_SECONDS: '1' });
