@@ -3,9 +3,13 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ProblemError } from '../http/problems';
 import { computeSha256 } from './tokens';
 
+/** A phone asks at launch, on foreground and on reconnection, and only while it holds a signed-out resident's data. */
+export const ACCOUNT_STATUS_REQUESTS_PER_MINUTE = 1000;
+
 export interface RateLimiters {
   passwordFailuresByAccount: RateLimiterPostgres;
   passwordFailuresByAddress: RateLimiterPostgres;
+  accountStatusByAddress: RateLimiterPostgres;
   writesByResident: RateLimiterPostgres;
 }
 
@@ -21,6 +25,12 @@ export function createRateLimiters(pool: Pool): RateLimiters {
     passwordFailuresByAccount: new RateLimiterPostgres({ ...store, keyPrefix: 'account', points: 10, duration: 900 }),
     // A whole estate may share one address behind its Wi-Fi.
     passwordFailuresByAddress: new RateLimiterPostgres({ ...store, keyPrefix: 'address', points: 1000, duration: 900 }),
+    accountStatusByAddress: new RateLimiterPostgres({
+      ...store,
+      keyPrefix: 'status',
+      points: ACCOUNT_STATUS_REQUESTS_PER_MINUTE,
+      duration: 60,
+    }),
     writesByResident: new RateLimiterPostgres({ ...store, keyPrefix: 'write', points: 300, duration: 60 }),
   };
 }
@@ -40,6 +50,10 @@ async function consumePoint(limiter: RateLimiterPostgres, key: string): Promise<
 
 export function consumeWriteAllowance(limiters: RateLimiters, residentId: string): Promise<void> {
   return consumePoint(limiters.writesByResident, createKey(residentId));
+}
+
+export function consumeAccountStatusAllowance(limiters: RateLimiters, address: string): Promise<void> {
+  return consumePoint(limiters.accountStatusByAddress, createKey(address));
 }
 
 /** Counts an attempt before `verifyPassword` runs, so that concurrent guesses count too, and refunds it on success. */

@@ -3,6 +3,7 @@ import { definePublicRoute, defineRoute, type Route } from '../http/route';
 import { verifyCredentials } from './credentials';
 import { changePassword } from './passwordChange';
 import { findResident } from './queries';
+import { consumeAccountStatusAllowance } from './rateLimits';
 import {
   accountStatusBodySchema,
   accountStatusSchema,
@@ -54,7 +55,10 @@ export const authRoutes: Route[] = [
     summary: "Tells a phone whose session has ended whether to remove that resident's data.",
     body: accountStatusBodySchema,
     result: accountStatusSchema,
-    handle: async ({ database, body }) => ({ isDeleted: !(await findResident(database, body.residentId)) }),
+    handle: async ({ database, rateLimiters, body, request }) => {
+      await consumeAccountStatusAllowance(rateLimiters, request.ip ?? '');
+      return { isDeleted: !(await findResident(database, body.residentId)) };
+    },
   }),
 
   defineRoute({
