@@ -7,7 +7,9 @@ export type BackOfficePool = Pool;
 
 /** Connects with only the grants of grants/back-office.sql, as the estate's real back office does. */
 export function connectBackOffice(databaseUrl: string): Pool {
-  return new Pool({ connectionString: databaseUrl, options: '-c role=gatehouse_back_office', max: 4 });
+  const pool = new Pool({ connectionString: databaseUrl, options: '-c role=gatehouse_back_office', max: 4 });
+  // Without this listener, an idle connection that the database terminates also terminates the process.
+  return pool.on('error', () => undefined);
 }
 
 export async function queryRow<Row extends QueryResultRow>(

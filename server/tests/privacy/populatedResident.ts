@@ -48,10 +48,11 @@ async function reportIssue({ client, propertyId }: SignedInResident, values: Uni
   return { issueId: issue.id as string, photoContent: photoContent as Buffer };
 }
 
+/** The due date is in the future, or deleteExpiredRows in a concurrent test file would delete the row. */
 async function insertDueReminder({ residentId, propertyId }: SignedInResident) {
-  const levyChargeId = await insertLevyCharge(backOffice, { propertyId, amount: '600.00', dueDate: '2020-01-31' });
+  const levyChargeId = await insertLevyCharge(backOffice, { propertyId, amount: '600.00', dueDate: '2099-01-31' });
   await databaseOwner.query(
-    "INSERT INTO due_reminders (levy_charge_id, resident_id, due_date, stage) VALUES ($1, $2, '2020-01-31', 'due')",
+    "INSERT INTO due_reminders (levy_charge_id, resident_id, due_date, stage) VALUES ($1, $2, '2099-01-31', 'due')",
     [levyChargeId, residentId],
   );
 }

@@ -3,7 +3,8 @@ import { Pool } from 'pg';
 
 /** The database owner's connection, for what neither staff nor the API can do (such as ageing a session). */
 export function connectDatabaseOwner(databaseUrl: string) {
-  return new Pool({ connectionString: databaseUrl, max: 2 });
+  // `end()` resolves before the connections have closed, so dropping the database next may still terminate one.
+  return new Pool({ connectionString: databaseUrl, max: 2 }).on('error', () => undefined);
 }
 
 export async function expireAccessToken(databaseOwner: Pool, residentId: string) {
