@@ -27,10 +27,6 @@ export const SESSION_OCCUPANCIES_SQL = `(
   WHERE occupancies.resident_id = sessions.resident_id AND occupancies.active
 )`;
 
-export function hasOccupancy({ occupancies }: OccupancyHolder, propertyId: string): boolean {
-  return occupancies.some((occupancy) => occupancy.propertyId === propertyId);
-}
-
 /** Returns the resident's active occupancy of the property, or throws not_found. */
 export function requireOccupancy({ occupancies }: OccupancyHolder, propertyId: string): Occupancy {
   return requireRecord(occupancies.find((occupancy) => occupancy.propertyId === propertyId));

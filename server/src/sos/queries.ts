@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { sql, type RawBuilder, type UpdateObject } from 'kysely';
+import type { Session } from '../auth/sessions';
 import { runResidentTransaction, type Database } from '../database/connection';
 import type { DB } from '../database/schema.generated';
 import { ProblemError } from '../http/problems';
+import { requireOccupancy } from '../properties/access';
 import type { SosAlert, SosLocation, SosRequest } from './schemas';
 
 const ALERT_COLUMNS = [
@@ -28,6 +31,11 @@ interface LocationColumns {
   lng: number | null;
   accuracy_m: number | null;
   located_at: RawBuilder<string> | null;
+}
+
+interface RaiseResult {
+  alert: SosAlert;
+  isCreated: boolean;
 }
 
 /** The phone's clock may run ahead. `least` ignores NULL, so an absent timestamp becomes now(). */
@@ -82,16 +90,17 @@ async function findRequestedAlert(
   return findAlert(database, residentId, request.alertId);
 }
 
-function upsertActiveAlert(database: Database, residentId: string, request: SosRequest): Promise<SosAlert> {
+async function upsertActiveAlert(database: Database, residentId: string, request: SosRequest): Promise<RaiseResult> {
+  const newAlertId = randomUUID();
   const requestColumns = {
     client_id: request.clientId,
     property_id: request.propertyId,
     triggered_at: clampToNow(request.triggeredAt),
     ...getLocationColumns(request),
   };
-  return database
+  const alert = await database
     .insertInto('sos_alerts')
-    .values({ resident_id: residentId, ...requestColumns })
+    .values({ id: newAlertId, resident_id: residentId, ...requestColumns })
     .onConflict((conflict) =>
       conflict
         .column('resident_id')
@@ -100,38 +109,44 @@ function upsertActiveAlert(database: Database, residentId: string, request: SosR
     )
     .returning(ALERT_COLUMNS)
     .executeTakeFirstOrThrow();
+  return { alert, isCreated: alert.id === newAlertId };
+}
+
+/** Marks the clientIds that have not arrived as cancelled, since their requests may still be in transit. */
+async function insertCancelledRequests(database: Database, residentId: string, clientIds: string[]): Promise<void> {
+  if (clientIds.length === 0) return;
+  await database
+    .insertInto('sos_requests')
+    .values(clientIds.map((clientId) => ({ resident_id: residentId, client_id: clientId, alert_id: null })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Creates an alert, or raises the active one again. A repeated clientId changes nothing. */
-export function raiseAlert(
-  database: Database,
-  residentId: string,
-  request: SosRequest,
-): Promise<{ alert: SosAlert; isCreated: boolean }> {
+export function raiseAlert(database: Database, session: Session, request: SosRequest): Promise<RaiseResult> {
+  const { residentId } = session;
   return runResidentTransaction(database, async (transaction) => {
     await lockRequests(transaction, residentId);
     const requestedAlert = await findRequestedAlert(transaction, residentId, request.clientId);
     if (requestedAlert) return { alert: requestedAlert, isCreated: false };
 
-    const alert = await upsertActiveAlert(transaction, residentId, request);
+    // Checked after the repeat, so that a request that security already has is never reported as refused.
+    requireOccupancy(session, request.propertyId);
+    const result = await upsertActiveAlert(transaction, residentId, request);
     await transaction
       .insertInto('sos_requests')
-      .values({ resident_id: residentId, client_id: request.clientId, alert_id: alert.id })
+      .values({ resident_id: residentId, client_id: request.clientId, alert_id: result.alert.id })
       .execute();
-    return { alert, isCreated: alert.sentAt === alert.createdAt };
+    await insertCancelledRequests(transaction, residentId, request.cancelledClientIds ?? []);
+    return result;
   });
 }
 
-/** Records an `id` that matches no alert as a cancelled clientId, since its request may still be in transit. */
+/** Records an `id` that matches no alert as a cancelled clientId. */
 export function recordEarlyCancellation(database: Database, residentId: string, id: string): Promise<void> {
   return runResidentTransaction(database, async (transaction) => {
     await lockRequests(transaction, residentId);
-    if (await findAlert(transaction, residentId, id)) return;
-    await transaction
-      .insertInto('sos_requests')
-      .values({ resident_id: residentId, client_id: id, alert_id: null })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    if (!(await findAlert(transaction, residentId, id))) await insertCancelledRequests(transaction, residentId, [id]);
   });
 }
 

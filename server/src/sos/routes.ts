@@ -3,7 +3,6 @@ import type { Database } from '../database/connection';
 import { requireRecord } from '../http/problems';
 import { defineRoute, type Route } from '../http/route';
 import { idParamsSchema } from '../http/schemas';
-import { hasOccupancy, requireOccupancy } from '../properties/access';
 import {
   cancelAlert,
   findAlert,
@@ -14,10 +13,9 @@ import {
 } from './queries';
 import { latestSosAlertSchema, sosAlertSchema, sosLocationSchema, sosRequestSchema, type SosAlert } from './schemas';
 
+/** Requires no occupancy: security responds to an alert until it closes, so its sender must be able to cancel it. */
 async function requireAlert(database: Database, session: Session, id: string): Promise<SosAlert> {
-  const alert = requireRecord(await findAlert(database, session.residentId, id));
-  requireOccupancy(session, alert.propertyId);
-  return alert;
+  return requireRecord(await findAlert(database, session.residentId, id));
 }
 
 export const sosRoutes: Route[] = [
@@ -31,8 +29,7 @@ export const sosRoutes: Route[] = [
     isIdempotentCreate: true,
     isRateLimitExempt: true,
     handle: async ({ database, session, body, response }) => {
-      requireOccupancy(session, body.propertyId);
-      const { alert, isCreated } = await raiseAlert(database, session.residentId, body);
+      const { alert, isCreated } = await raiseAlert(database, session, body);
       response.status(isCreated ? 201 : 200);
       return alert;
     },
@@ -41,12 +38,9 @@ export const sosRoutes: Route[] = [
     method: 'get',
     path: '/sos/latest',
     operationId: 'getLatestSosAlert',
-    summary: "Returns the resident's most recent alert on any of their properties, or null.",
+    summary: "Returns the resident's most recent alert, also after its occupancy has ended, or null.",
     result: latestSosAlertSchema,
-    handle: async ({ database, session }) => {
-      const alert = await findLatestAlert(database, session.residentId);
-      return { alert: alert && hasOccupancy(session, alert.propertyId) ? alert : null };
-    },
+    handle: async ({ database, session }) => ({ alert: (await findLatestAlert(database, session.residentId)) ?? null }),
   }),
   defineRoute({
     method: 'post',

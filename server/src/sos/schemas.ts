@@ -50,7 +50,17 @@ export const sosLocationSchema = z
   .meta({ id: 'SosLocation' });
 export type SosLocation = z.infer<typeof sosLocationSchema>;
 
+const cancelledClientIdsSchema = z
+  .array(idSchema)
+  .optional()
+  .catch(undefined)
+  .meta({
+    type: 'array',
+    items: { type: 'string', format: 'uuid' },
+    description: 'Earlier requests that the resident has cancelled, which may still be in transit. Dropped if invalid.',
+  });
+
 export const sosRequestSchema = z
-  .object({ clientId: idSchema, propertyId: idSchema, triggeredAt: lenientTimestampSchema, ...sosLocationSchema.shape })
+  .object({ clientId: idSchema, propertyId: idSchema, triggeredAt: lenientTimestampSchema, cancelledClientIds: cancelledClientIdsSchema, ...sosLocationSchema.shape })
   .meta({ id: 'SosRequest' });
 export type SosRequest = z.infer<typeof sosRequestSchema>;

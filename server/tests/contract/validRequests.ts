@@ -66,6 +66,7 @@ async function arrangeValidValues({ operationId, path }: Operation): Promise<Rec
     accuracyM: 12.5,
     locatedAt: '2026-12-01T10:00:00Z',
     triggeredAt: '2026-12-01T10:00:00Z',
+    cancelledClientIds: [randomUUID()],
   };
 }
 
