@@ -7,6 +7,6 @@ const FEEDBACK_TYPES = {
 };
 
 export function playHaptic(kind: keyof typeof FEEDBACK_TYPES): void {
-  // It rejects on a phone without a vibration motor.
+  // It rejects if the native module is unavailable, which must not affect the caller.
   notificationAsync(FEEDBACK_TYPES[kind]).catch(() => undefined);
 }

@@ -17,6 +17,21 @@ test('reports servicesOff when the permission is granted but location is switche
   expect(await createSystemLocationProvider().getAvailability()).toBe('servicesOff');
 });
 
+test.each([
+  { areServicesEnabled: false, expectedAvailability: 'servicesOff' },
+  { areServicesEnabled: true, expectedAvailability: 'blocked' },
+])("reports iOS's denied status as $expectedAvailability", async ({ areServicesEnabled, expectedAvailability }) => {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({
+    granted: false,
+    canAskAgain: false,
+    expires: 'never',
+    status: Location.PermissionStatus.DENIED,
+  });
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(areServicesEnabled);
+
+  expect(await createSystemLocationProvider().getAvailability()).toBe(expectedAvailability);
+});
+
 test("requests the current fix without Android's settings dialog", async () => {
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: COORDS, timestamp: 0 });
 

@@ -9,14 +9,14 @@ export interface LocationFix {
   locatedAt: string;
 }
 
-/** `servicesOff`: the permission is granted, but location is switched off on the phone. */
+/** `servicesOff`: location is switched off on the phone, and no permission prompt would help. */
 export type LocationAvailability = PermissionState | 'servicesOff';
 
 /** Only `requestPermission` shows a system prompt. */
 export interface LocationProvider {
   getAvailability: () => Promise<LocationAvailability>;
   requestPermission: () => Promise<void>;
-  /** Has no timeout: indoors it may never settle. */
+  /** Has no timeout of its own. Indoors it may reject, long after the countdown has ended. */
   getCurrentFix: () => Promise<LocationFix>;
   /** The fix can be of any age. */
   getLastKnownFix: () => Promise<LocationFix | undefined>;
@@ -35,8 +35,9 @@ export function createSystemLocationProvider(): LocationProvider {
   return {
     getAvailability: async () => {
       const permission = getPermissionState(await Location.getForegroundPermissionsAsync());
-      if (permission !== 'granted') return permission;
-      return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'servicesOff';
+      // While Location Services are off, iOS reports even a granted permission as blocked.
+      if (permission !== 'granted' && permission !== 'blocked') return permission;
+      return (await Location.hasServicesEnabledAsync()) ? permission : 'servicesOff';
     },
     requestPermission: async () => {
       await Location.requestForegroundPermissionsAsync();

@@ -45,7 +45,7 @@ test('plays one error and no success while attempts keep failing', async () => {
   expect([countHaptics('error'), countHaptics('success')]).toEqual([1, 0]);
 });
 
-test('sends the alert on a phone without a vibration motor', async () => {
+test('sends the alert when haptics are unavailable', async () => {
   playNotification.mockRejectedValue(new Error('Haptics are unavailable'));
   const { phone } = await arrangeResident();
 
