@@ -21,8 +21,9 @@ test('a new resident alerts security from Home and follows the alert until it is
   await pressButton(page, 'Allow notifications');
 
   await pressButton(page, /Emergency\? Alert security/);
-  await waitForText(page, '−26.0412, 28.0189 · within 8 m');
   await waitForText(page, 'Alert sent');
+  // Before "Alert sent", the coordinates on screen are the phone's and not yet the server's.
+  await waitForText(page, '−26.0412, 28.0189 · within 8 m');
 
   const alertId = await findActiveSosAlertId(backOffice, resident.residentId);
   expect(await findActiveSosAlert(backOffice, alertId)).toMatchObject({ unit_label: 'Unit 14', lat: -26.0412 });
