@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useListPropertiesQuery } from '@/store/api/propertiesApi';
+import { selectSosStatus } from '@/store/sos/sosSelectors';
 import { toastShown } from '@/store/toastSlice';
 import { Button } from '../common/Button';
 import { EstateIllustration } from '../common/illustrations/EstateIllustration';
@@ -10,12 +11,13 @@ import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { YourDataCard } from '../privacy/YourDataCard';
 import { SignOutButton } from '../settings/SignOutButton';
-import { SecurityContactOffer } from '../sos/SecurityContactOffer';
+import { AlertStatusView } from '../sos/AlertStatusView';
 
 export function NoPropertiesScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const propertiesQuery = useListPropertiesQuery();
+  const sosStatus = useAppSelector(selectSosStatus);
 
   async function checkProperties(): Promise<void> {
     const { data, isError } = await propertiesQuery.refetch();
@@ -26,7 +28,7 @@ export function NoPropertiesScreen(): ReactElement {
   return (
     <Screen>
       <ScrollContent queries={[propertiesQuery]}>
-        <SecurityContactOffer />
+        {sosStatus && <AlertStatusView status={sosStatus} />}
         <MessageState
           picture={<EstateIllustration />}
           title={t('properties.none.title')}

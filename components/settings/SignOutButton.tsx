@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectUnsentItemCount } from '@/store/outbox/outboxSlice';
 import { signOut } from '@/store/session/sessionThunks';
-import { selectHasUnsentSos } from '@/store/sos/sosSlice';
+import { selectHasUnsentCancellation, selectHasUnsentSos } from '@/store/sos/sosSlice';
 import { Button } from '../common/Button';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 
@@ -11,11 +11,13 @@ import { ConfirmationSheet } from '../common/ConfirmationSheet';
 function useUnsentWarning(): string | undefined {
   const { t } = useTranslation();
   const hasUnsentSos = useAppSelector(selectHasUnsentSos);
+  const hasUnsentCancellation = useAppSelector(selectHasUnsentCancellation);
   const unsentItemCount = useAppSelector(selectUnsentItemCount);
-  if (!hasUnsentSos && unsentItemCount === 0) return undefined;
+  if (!hasUnsentSos && !hasUnsentCancellation && unsentItemCount === 0) return undefined;
 
   const sentences = [
     hasUnsentSos && t('settings.signOut.unsent.sos'),
+    hasUnsentCancellation && t('settings.signOut.unsent.sosCancellation'),
     unsentItemCount > 0 && t('settings.signOut.unsent.items', { count: unsentItemCount }),
     t('settings.signOut.unsent.consequence'),
   ];

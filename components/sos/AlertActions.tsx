@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectActiveProperty } from '@/store/properties/propertySelectors';
 import { isSosClosed, type SosStatus } from '@/store/sos/sosSelectors';
-import { cancelAlert, dismissSummary } from '@/store/sos/sosThunks';
+import { cancelAlert, dismissSummary, startCountdown } from '@/store/sos/sosThunks';
 import { Button } from '../common/Button';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
-import { useStartCountdown } from './useStartCountdown';
 
 const ROW_BUTTON = { variant: 'secondary', className: 'max-w-full grow' } as const;
 
@@ -38,7 +38,7 @@ function CancelAlertButton({ label }: { label: string }): ReactElement {
 export function AlertActions({ status }: { status: SosStatus }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const startCountdown = useStartCountdown();
+  const propertyId = useAppSelector(selectActiveProperty)?.id;
   const { phase } = status;
   const isDelivered = phase === 'sent' || phase === 'acknowledged';
   const isFinal = isSosClosed(status) || phase === 'refused';
@@ -46,8 +46,14 @@ export function AlertActions({ status }: { status: SosStatus }): ReactElement {
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      {isEnding && <Button {...ROW_BUTTON} variant="dangerSoft" label={t('sos.newAlert')} onPress={startCountdown} />}
-      {isDelivered && <Button {...ROW_BUTTON} label={t('sos.alertAgain')} onPress={startCountdown} />}
+      {propertyId && (isEnding || isDelivered) && (
+        <Button
+          {...ROW_BUTTON}
+          variant={isEnding ? 'dangerSoft' : 'secondary'}
+          label={t(isEnding ? 'sos.newAlert' : 'sos.alertAgain')}
+          onPress={() => dispatch(startCountdown(propertyId))}
+        />
+      )}
       {!isEnding && <CancelAlertButton label={t(isDelivered ? 'sos.cancelSafe' : 'sos.cancelUnsent')} />}
       {isFinal && <Button {...ROW_BUTTON} label={t('sos.done')} onPress={() => dispatch(dismissSummary())} />}
     </View>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useActiveProperty } from '@/hooks/useActiveProperty';
+import { useTimezone } from '@/hooks/useActiveProperty';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatPropertyName } from '@/i18n/propertyLabels';
-import { selectProperties } from '@/store/properties/propertySelectors';
+import { selectActiveProperty, selectProperties } from '@/store/properties/propertySelectors';
 import { selectSecurityContact } from '@/store/sos/securityContactSlice';
 import { isCallMainAction, type SosStatus } from '@/store/sos/sosSelectors';
 import { Banner } from '../common/Banner';
@@ -18,14 +18,15 @@ import { StatusSymbol } from './StatusSymbol';
 
 export function AlertStatusView({ status }: { status: SosStatus }): ReactElement {
   const { t } = useTranslation();
-  const activeProperty = useActiveProperty();
-  const property = useAppSelector(selectProperties)?.find(({ id }) => id === status.propertyId) ?? activeProperty;
+  // Undefined once its occupancy has ended. The stored contact then still has its estate's number.
+  const property = useAppSelector(selectProperties)?.find(({ id }) => id === status.propertyId);
+  const storedContact = useAppSelector(selectSecurityContact);
+  const activeProperty = useAppSelector(selectActiveProperty);
+  const activeTimezone = useTimezone();
+  const phoneNumber =
+    property?.estate.securityPhone ?? storedContact?.phoneNumber ?? activeProperty?.estate.securityPhone;
   const presentation = getStatusPresentation(status);
   const { phase, alert } = status;
-  // The stored contact outlives an ended occupancy, whose estate is no longer among the resident's properties.
-  const storedContact = useAppSelector(selectSecurityContact);
-  const phoneNumber =
-    property.id !== status.propertyId && storedContact ? storedContact.phoneNumber : property.estate.securityPhone;
 
   return (
     <>
@@ -40,18 +41,18 @@ export function AlertStatusView({ status }: { status: SosStatus }): ReactElement
         />
       </View>
       {/* The actions precede the details, so that they are in view on a small phone. */}
-      <CallSecurityButton phoneNumber={phoneNumber} isMainAction={isCallMainAction(status)} />
+      {phoneNumber && <CallSecurityButton phoneNumber={phoneNumber} isMainAction={isCallMainAction(status)} />}
       <AlertActions status={status} />
-      {property.id !== activeProperty.id && (
+      {activeProperty && activeProperty.id !== status.propertyId && phase !== 'refused' && (
         <Banner
           tone="info"
           message={t('sos.otherProperty', {
-            alertProperty: formatPropertyName(property),
+            alertProperty: property ? formatPropertyName(property) : t('sos.previousProperty'),
             activeProperty: formatPropertyName(activeProperty),
           })}
         />
       )}
-      {alert && <AlertTimeline alert={alert} timezone={property.estate.timezone} />}
+      {alert && <AlertTimeline alert={alert} timezone={property?.estate.timezone ?? activeTimezone} />}
       {phase !== 'withdrawn' && phase !== 'refused' && <AlertLocationCard status={status} />}
     </>
   );

@@ -172,6 +172,45 @@ test('access ended during the countdown', async ({ page, backOffice }) => {
   await captureScreen(page, 'sos/refused');
 });
 
+test('access ended during an alert, with and without another property', async ({ page, backOffice }) => {
+  const resident = await createResident(backOffice);
+  const otherProperty = await addOccupancy(backOffice, resident.residentId, { unitLabel: 'Flat 3B' });
+  await signInToHome(page, resident, 'Unit 14');
+  await pressButton(page, HOME_SOS_CARD);
+  await waitForText(page, 'Alert sent');
+  await acknowledgeSosAlert(backOffice, await findActiveSosAlertId(backOffice, resident.residentId));
+
+  await endOccupancy(backOffice, resident);
+  await pressButton(page, 'OK');
+  await pressButton(page, /Security has seen your alert/);
+  await waitForText(page, 'This alert is for your previous property');
+  await captureScreen(page, 'sos/previous-property');
+
+  await endOccupancy(backOffice, { ...resident, propertyId: otherProperty.propertyId });
+  await pressButton(page, 'OK');
+  await waitForText(page, 'No properties linked');
+  await captureScreen(page, 'sos/no-properties');
+
+  await pressButton(page, "I'm safe, cancel");
+  await pressButton(page, "Yes, I'm safe");
+  await waitForText(page, "We've told security that you're safe.");
+  await captureScreen(page, 'sos/no-properties-cancelled');
+});
+
+test('sign-out with an unsent cancellation', async ({ page, backOffice }) => {
+  await signInToHome(page, await createResident(backOffice));
+  await pressButton(page, HOME_SOS_CARD);
+  await waitForText(page, 'Alert sent');
+  await injectFault(page, /\/cancel$/, 'no-connection');
+  await pressButton(page, "I'm safe, cancel");
+  await pressButton(page, "Yes, I'm safe");
+  await pressTab(page, 'Home');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await waitForText(page, 'you cancelled your SOS alert');
+  await captureScreen(page, 'sos/sign-out-unsent-cancellation');
+});
+
 test('onboarding', async ({ page, backOffice }) => {
   await openApp(page, { isOnboardingComplete: false });
   await submitSignIn(page, await createResident(backOffice));

@@ -32,6 +32,7 @@ export const settings = {
     unsent: {
       title: 'Not everything has been sent',
       sos: 'Your SOS alert has not reached security yet.',
+      sosCancellation: "Security doesn't know yet that you cancelled your SOS alert.",
       items_one: '1 report or comment is still on this phone.',
       items_other: '{{count}} reports or comments are still on this phone.',
       consequence: 'Signing out now discards what has not been sent.',

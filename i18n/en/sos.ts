@@ -51,6 +51,7 @@ export const sos = {
   },
   staleStatus: "We can't check for updates right now.",
   otherProperty: 'This alert is for {{alertProperty}}. A new one goes to {{activeProperty}}.',
+  previousProperty: 'your previous property',
   timeline: {
     sent: 'Sent',
     delayed: '{{sentTime}} · {{delay}} after you pressed SOS',

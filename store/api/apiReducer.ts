@@ -6,9 +6,14 @@ import { api } from './api';
 type ApiState = ReturnType<typeof api.reducer>;
 export type QueryEntries = ApiState['queries'];
 
+interface DiscardFilter {
+  ids: string[];
+  retainedEndpointNames: string[];
+}
+
 export const responsesRestored = createAction<CachedResponse[]>('responseCache/restored');
-/** Discards every response whose arguments or data contain one of the ids. */
-export const responsesDiscarded = createAction<{ ids: string[] }>('responseCache/discarded');
+/** Discards every response whose arguments or data contain one of the ids, except those of the retained endpoints. */
+export const responsesDiscarded = createAction<DiscardFilter>('responseCache/discarded');
 export const responsesCleared = createAction<{ retainedEndpointNames: string[] }>('responseCache/cleared');
 
 function createQueryEntries(responses: CachedResponse[]): QueryEntries {
@@ -27,8 +32,9 @@ function createQueryEntries(responses: CachedResponse[]): QueryEntries {
   return Object.fromEntries(entries) as QueryEntries;
 }
 
-function omitEntriesContaining(queries: QueryEntries, ids: string[]): QueryEntries {
+function omitEntriesContaining(queries: QueryEntries, { ids, retainedEndpointNames }: DiscardFilter): QueryEntries {
   const remainingEntries = Object.entries(queries).filter(([, entry]) => {
+    if (retainedEndpointNames.includes(entry?.endpointName ?? '')) return true;
     const text = JSON.stringify([entry?.originalArgs, entry?.data]);
     return !ids.some((id) => text.includes(id));
   });
@@ -46,7 +52,7 @@ export function reduceApiState(previousState: ApiState | undefined, action: Unkn
     return { ...state, queries: { ...createQueryEntries(action.payload), ...state.queries } };
   }
   if (responsesDiscarded.match(action)) {
-    return { ...state, queries: omitEntriesContaining(state.queries, action.payload.ids) };
+    return { ...state, queries: omitEntriesContaining(state.queries, action.payload) };
   }
   if (responsesCleared.match(action)) {
     const retainedEntries = Object.entries(state.queries).filter(([, entry]) =>

@@ -5,6 +5,7 @@ import { getPropertyPath } from '@/services/storage/residentStorage';
 import { api } from '../api/api';
 import { responsesDiscarded } from '../api/apiReducer';
 import { propertiesApi } from '../api/propertiesApi';
+import { sosApi } from '../api/sosApi';
 import { requireResidentId, selectResidentId } from '../session/sessionSlice';
 import type { AppThunk, StartListening } from '../types';
 import { occupanciesEnded, selectSelectedPropertyId } from './propertiesSlice';
@@ -22,7 +23,9 @@ function discardEndedProperties(endedProperties: Property[], remainingProperties
       .filter((estateId) => !remainingProperties.some((property) => property.estateId === estateId));
 
     dispatch(occupanciesEnded(endedProperties));
-    dispatch(responsesDiscarded({ ids: [...propertyIds, ...estateIds] }));
+    // The resident's own SOS alert outlives the occupancy, so that they can still cancel it.
+    const retainedEndpointNames = [sosApi.endpoints.getLatestSosAlert.name];
+    dispatch(responsesDiscarded({ ids: [...propertyIds, ...estateIds], retainedEndpointNames }));
     await Promise.all(propertyIds.map((id) => fileStorage.deleteDirectory(getPropertyPath(residentId, id))));
   };
 }

@@ -5,6 +5,7 @@ import { propertiesApi } from '../api/propertiesApi';
 import { residentApi } from '../api/residentApi';
 import { forgetSelectedProperty, restoreSelectedProperty } from '../properties/propertyThunks';
 import { finishCountdown } from '../sos/sosCountdown';
+import { restoreSosQueue } from '../sos/sosPersistence';
 import type { AppThunk } from '../types';
 import { sendPendingLogouts } from './pendingLogouts';
 import { finishPendingWipes, wipeResident } from './residentWipe';
@@ -23,6 +24,7 @@ function startSession(residentId: string): AppThunk {
     const [responses] = await Promise.all([
       responseCache.load(residentId),
       dispatch(restoreSelectedProperty(residentId)),
+      dispatch(restoreSosQueue(residentId)),
     ]);
     dispatch(responsesRestored(responses));
     dispatch(sessionStarted({ residentId }));

@@ -4,7 +4,8 @@ import { selectActiveProperty, selectProperties } from '../properties/propertySe
 import { selectResidentId, selectSessionEndReason } from '../session/sessionSlice';
 import type { AppThunk, RootState, StartListening } from '../types';
 import { securityContactChanged, selectSecurityContact, type SecurityContact } from './securityContactSlice';
-import { selectUnsentPropertyId } from './sosSlice';
+import { selectSosStatus } from './sosSelectors';
+import { selectCountdown, selectHasUnsentSos } from './sosSlice';
 
 const storedContact = createStoredValue<SecurityContact>('securityContact');
 
@@ -14,21 +15,23 @@ export function restoreSecurityContact(): AppThunk {
   };
 }
 
-/** The estate of the unsent alert, else of the active property, else of the first. */
+/** The estate of the alert or countdown on screen, else of the active property, else of the first. */
 function selectExpectedContact(state: RootState): SecurityContact | undefined {
   const endReason = selectSessionEndReason(state);
   if (endReason && endReason !== 'expired') return undefined;
 
   const properties = selectProperties(state);
-  if (!selectResidentId(state) || !properties) return selectSecurityContact(state);
+  const currentContact = selectSecurityContact(state);
+  if (!selectResidentId(state) || !properties) return currentContact;
 
-  const unsentPropertyId = selectUnsentPropertyId(state);
-  const hasUnsentAlert = unsentPropertyId !== undefined;
-  const property = hasUnsentAlert
-    ? properties.find(({ id }) => id === unsentPropertyId)
+  const status = selectSosStatus(state);
+  const hasUnsentAlert = selectHasUnsentSos(state) || status?.phase === 'refused';
+  const alertPropertyId = (status ?? selectCountdown(state))?.propertyId;
+  const property = alertPropertyId
+    ? properties.find(({ id }) => id === alertPropertyId)
     : (selectActiveProperty(state) ?? properties[0]);
-  // A resident whose occupancy ended before their alert was delivered still needs that estate's number.
-  if (!property) return hasUnsentAlert ? selectSecurityContact(state) : undefined;
+  // A resident whose occupancy ends during an alert still needs that estate's number.
+  if (!property) return alertPropertyId && currentContact ? { ...currentContact, hasUnsentAlert } : undefined;
   return { estateName: property.estate.name, phoneNumber: property.estate.securityPhone, hasUnsentAlert };
 }
 

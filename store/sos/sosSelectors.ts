@@ -71,13 +71,9 @@ function describeRecord(record: Alert | Schemas['SosRequest']): Pick<SosStatus, 
 /** Undefined while there is no alert to show. */
 export const selectSosStatus = createSelector(
   [(state: RootState) => state.sos, selectLatestAlertQuery, selectIsOnline],
-  (
-    { queue, failureCode, refusedRequest, withdrawnRequest, dismissedAlertId },
-    query,
-    isOnline,
-  ): SosStatus | undefined => {
+  ({ queue, failureCode, withdrawnRequest, dismissedAlertId }, query, isOnline): SosStatus | undefined => {
     const isUndeliverable = !isOnline || failureCode !== undefined;
-    if (refusedRequest) return { propertyId: refusedRequest.propertyId, phase: 'refused' };
+    if (queue.refusedPropertyId) return { propertyId: queue.refusedPropertyId, phase: 'refused' };
     if (queue.request) {
       const phase = isUndeliverable ? 'notSent' : 'sending';
       return { ...describeRecord(queue.request), phase, isUnreachable: isUndeliverable };

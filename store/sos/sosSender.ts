@@ -50,7 +50,7 @@ async function sendQueueHead(listenerApi: ListenerApi): Promise<void> {
   const [cancelledClientId] = cancelledClientIds;
 
   if (request) {
-    await sendWrite(listenerApi, { method: 'post', url: '/sos', data: request });
+    await sendWrite(listenerApi, { method: 'post', url: '/sos', data: { ...request, cancelledClientIds } });
     dispatch(requestDelivered(request.clientId));
     playHaptic('success');
   } else if (cancelledClientId) {

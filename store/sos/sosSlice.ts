@@ -24,6 +24,8 @@ export interface SosQueue {
   request?: Schemas['SosRequest'];
   cancelledClientIds: string[];
   locationUpdate?: LocationUpdate;
+  /** The property of a request that was refused because its occupancy has ended, until the resident dismisses that. */
+  refusedPropertyId?: string;
 }
 
 interface SosState {
@@ -33,8 +35,6 @@ interface SosState {
   failureCode?: ApiFailure['code'];
   /** A request that the resident cancelled before the server had confirmed it. */
   withdrawnRequest?: Schemas['SosRequest'];
-  /** A request for a property whose occupancy has ended. It is not retried. */
-  refusedRequest?: Schemas['SosRequest'];
   /** The closed alert whose summary the resident has dismissed. */
   dismissedAlertId?: string;
   locationAvailability?: LocationAvailability;
@@ -71,15 +71,15 @@ export const sosSlice = createSlice({
       queue: { request: payload, cancelledClientIds: state.queue.cancelledClientIds },
       locationAvailability: state.locationAvailability,
     }),
-    // The new request has replaced any earlier one on the server, so a cancellation of those is obsolete.
+    // The request carried the earlier cancellations, and has replaced those requests on the server.
     requestDelivered: (state, { payload: clientId }: PayloadAction<string>) => {
       state.queue.request = undefined;
       state.queue.cancelledClientIds = state.queue.cancelledClientIds.filter((id) => id === clientId);
       state.failureCode = undefined;
     },
     requestRefused: (state) => {
-      state.refusedRequest = state.queue.request;
-      state.queue = { cancelledClientIds: state.queue.cancelledClientIds };
+      const { request, cancelledClientIds } = state.queue;
+      state.queue = { cancelledClientIds, refusedPropertyId: request?.propertyId };
       state.failureCode = undefined;
     },
     cancellationQueued: (state, { payload: clientIds }: PayloadAction<string[]>) => {
@@ -104,7 +104,7 @@ export const sosSlice = createSlice({
     },
     summaryDismissed: (state, { payload: alertId }: PayloadAction<string | undefined>) => {
       state.withdrawnRequest = undefined;
-      state.refusedRequest = undefined;
+      state.queue.refusedPropertyId = undefined;
       state.dismissedAlertId = alertId;
     },
   },
@@ -113,7 +113,7 @@ export const sosSlice = createSlice({
     selectCountdown: (state) => state.countdown,
     selectSosQueue: (state) => state.queue,
     selectHasUnsentSos: (state) => Boolean(state.countdown ?? state.queue.request),
-    selectUnsentPropertyId: (state) => (state.countdown ?? state.queue.request ?? state.refusedRequest)?.propertyId,
+    selectHasUnsentCancellation: (state) => !state.queue.request && state.queue.cancelledClientIds.length > 0,
     selectLocationAvailability: (state) => state.locationAvailability,
   },
 });
@@ -138,8 +138,8 @@ export const {
 } = sosSlice.actions;
 export const {
   selectCountdown,
+  selectHasUnsentCancellation,
   selectHasUnsentSos,
   selectLocationAvailability,
   selectSosQueue,
-  selectUnsentPropertyId,
 } = sosSlice.selectors;

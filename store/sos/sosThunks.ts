@@ -20,6 +20,8 @@ export function cancelAlert(): AppThunk<void> {
 
 export function dismissSummary(): AppThunk<void> {
   return (dispatch, getState) => {
-    dispatch(summaryDismissed(selectLatestAlert(getState())?.id));
+    const alert = selectLatestAlert(getState());
+    // An alert that is still active behind a refusal keeps its own summary.
+    dispatch(summaryDismissed(alert?.closedAt ? alert.id : undefined));
   };
 }
