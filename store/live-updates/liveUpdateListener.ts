@@ -30,15 +30,19 @@ export function startLiveUpdateListener(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       selectStreamingResidentId(state) !== selectStreamingResidentId(previousState),
-    effect: async (action, { cancelActiveListeners, dispatch, extra, getState, signal }) => {
+    effect: async (action, { cancelActiveListeners, dispatch, extra, fork, getState, signal }) => {
       cancelActiveListeners();
       if (!selectStreamingResidentId(getState())) return;
 
       // Only a refetch that follows the stream's opening misses no change, so foreground and reconnection wait for it,
       // up to STREAM_READY_TIMEOUT_MS. At the start of a session the screens have fetched on mount.
-      const fallbackTimer = sessionStarted.match(action) ? undefined : setTimeout(refetchAll, STREAM_READY_TIMEOUT_MS);
+      const fallbackTask = fork(async (task) => {
+        if (sessionStarted.match(action)) return;
+        await task.pause(extra.clock.wait(STREAM_READY_TIMEOUT_MS, task.signal));
+        refetchAll();
+      });
       function refetchAll(): void {
-        clearTimeout(fallbackTimer);
+        fallbackTask.cancel();
         dispatch(api.util.invalidateTags([...TAG_TYPES]));
       }
 
@@ -49,7 +53,6 @@ export function startLiveUpdateListener(startListening: StartListening): void {
         // A newer server may send a topic that this release does not know.
         onChange: (topics) => dispatch(api.util.invalidateTags(topics.flatMap((topic) => TAGS_BY_TOPIC[topic] ?? []))),
       });
-      clearTimeout(fallbackTimer);
     },
   });
 }

@@ -105,6 +105,8 @@ it('refetches on a return to the foreground even if the stream does not open', a
   await setBalance(backOffice, resident.propertyId, '450.00');
 
   phone.setForeground(true);
+  await waitFor(() => expect(phone.network.countOpenRequests(EVENT_STREAM)).toBe(1));
+  phone.clock.advance(2000);
 
   expect(await screen.findByText('R 450.00')).toBeOnTheScreen();
 });
