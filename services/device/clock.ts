@@ -5,18 +5,19 @@ export interface Clock {
   wait: (delayMs: number, signal: AbortSignal) => Promise<void>;
 }
 
+export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishWait, delayMs);
+    function finishWait(): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finishWait);
+      resolve();
+    }
+    signal.addEventListener('abort', finishWait);
+    if (signal.aborted) finishWait();
+  });
+}
+
 export function createSystemClock(): Clock {
-  return {
-    getTime: () => Date.now(),
-    wait: (delayMs, signal) =>
-      new Promise((resolve) => {
-        const finishWait = (): void => {
-          clearTimeout(timer);
-          signal.removeEventListener('abort', finishWait);
-          resolve();
-        };
-        const timer = setTimeout(finishWait, delayMs);
-        signal.addEventListener('abort', finishWait);
-      }),
-  };
+  return { getTime: () => Date.now(), wait: waitForDelay };
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/types';
+import { waitForDelay } from '../device/clock';
 import { readEventStream, type EventStreamOptions } from './eventStream';
 
 const INITIAL_BACKOFF_MS = 1_000;
@@ -10,20 +11,6 @@ export interface LiveUpdateOptions extends Pick<EventStreamOptions, 'apiClient' 
   /** Called whenever the stream opens. A change before that moment was missed. */
   onConnect: () => void;
   onChange: (topics: Schemas['ChangeTopic'][]) => void;
-}
-
-/** Resolves after `delayMs`, or as soon as `signal` aborts. */
-function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(finishWait, delayMs);
-    function finishWait(): void {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', finishWait);
-      resolve();
-    }
-    signal.addEventListener('abort', finishWait);
-    if (signal.aborted) finishWait();
-  });
 }
 
 /** Exponential, with jitter so that the phones of an estate do not reconnect together. */
