@@ -61,6 +61,12 @@ const cancelledClientIdsSchema = z
   });
 
 export const sosRequestSchema = z
-  .object({ clientId: idSchema, propertyId: idSchema, triggeredAt: lenientTimestampSchema, cancelledClientIds: cancelledClientIdsSchema, ...sosLocationSchema.shape })
+  .object({
+    clientId: idSchema,
+    propertyId: idSchema,
+    triggeredAt: lenientTimestampSchema,
+    cancelledClientIds: cancelledClientIdsSchema,
+    ...sosLocationSchema.shape,
+  })
   .meta({ id: 'SosRequest' });
 export type SosRequest = z.infer<typeof sosRequestSchema>;

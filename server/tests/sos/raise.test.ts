@@ -45,7 +45,9 @@ describe('POST /sos', () => {
     const resident = await createSignedInResident();
     const { rateLimiters } = context;
     await rateLimiters.writesByResident.penalty(computeSha256(resident.residentId).toString('base64url'), 300);
-    await expect(consumeWriteAllowance(rateLimiters, resident.residentId)).rejects.toMatchObject({ code: 'rate_limited' });
+    await expect(consumeWriteAllowance(rateLimiters, resident.residentId)).rejects.toMatchObject({
+      code: 'rate_limited',
+    });
 
     const response = await postSos(resident);
 
