@@ -40,7 +40,7 @@ export const sos = {
       title: 'Your alert is not cancelled yet',
       message: 'Security still thinks you need help. We try again every 10 seconds, but only while the app is open.',
     },
-    resolved: { title: 'Your alert is resolved', message: 'Still need help? Send a new alert.' },
+    resolved: { title: 'Your alert is resolved', message: 'If you still need help, contact security again.' },
     cancelled: { title: 'Alert cancelled', message: "We've told security that you're safe." },
     withdrawn: { title: 'Alert cancelled', message: "We've stopped sending it." },
     withdrawing: {
