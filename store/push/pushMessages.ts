@@ -59,14 +59,18 @@ async function resolveTarget(listenerApi: ListenerApi, target: PushTarget): Prom
     if (error) return void dispatch(toastShown({ message: t('push.openFailed'), tone: 'error' }));
   }
   const property = selectTargetProperty(getState(), target);
-  if (!property) return void dispatch(toastShown({ message: t('push.propertyGone'), tone: 'info' }));
+  // An SOS alert stays visible to its sender after its occupancy has ended.
+  if (!property && target.kind !== 'sos') {
+    return void dispatch(toastShown({ message: t('push.propertyGone'), tone: 'info' }));
+  }
 
-  if (property.id !== selectActiveProperty(getState())?.id) {
+  if (property && property.id !== selectActiveProperty(getState())?.id) {
     void dispatch(switchProperty(property.id));
     dispatch(toastShown({ message: t('push.propertySwitched', { unitLabel: property.unitLabel }), tone: 'info' }));
   }
   dispatch(api.util.invalidateTags(TAGS_BY_KIND[target.kind]));
-  dispatch(targetResolved(target));
+  // Without any property there is no navigator, and the one screen already shows the alert.
+  if (selectActiveProperty(getState())) dispatch(targetResolved(target));
 }
 
 export function startNotificationOpening(startListening: StartListening): void {

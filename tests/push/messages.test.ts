@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createScriptedMessage } from '@/dev/stand-ins/scriptedMessages';
 import { insertLevyCharge, insertStatement } from '../../server/dev/back-office/finances';
@@ -244,6 +245,17 @@ describe('opening a notification', () => {
     expect(
       await screen.findByText(/a property you no longer have access to/, { includeHiddenElements: true }),
     ).toBeOnTheScreen();
+  });
+
+  test("of an SOS opens the SOS tab after its property's occupancy has ended", async () => {
+    const { resident, flat, phone } = await signInWithTwoProperties();
+    await endOccupancy(backOffice, { residentId: resident.residentId, propertyId: flat.propertyId });
+    await pressButton('OK');
+    const { estateId, propertyId } = flat;
+
+    tapNotification(phone, createScriptedMessage({ kind: 'sos', recordId: randomUUID(), estateId, propertyId }));
+
+    expect(await screen.findByRole('tab', { name: 'SOS', selected: true })).toBeOnTheScreen();
   });
 
   test('while signed out shows the record after sign-in', async () => {
