@@ -35,6 +35,9 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** `upsertQueryEntries` options for a write's response, which a fetch in flight may predate and must not replace. */
+export const WRITE_RESULT_OPTIONS = { ignoreEarlierFetches: true };
+
 /** `infiniteQueryOptions` for a list with a keyset `nextCursor`. */
 export const CURSOR_PAGINATION = {
   initialPageParam: null,

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/services/api/types';
 import type { AppDispatch } from '../types';
-import { api } from './api';
+import { api, WRITE_RESULT_OPTIONS } from './api';
 
 type LatestDeletionRequest = Schemas['DeletionRequest'] | null;
 
@@ -13,7 +13,8 @@ async function storeDeletionRequest(
 ): Promise<void> {
   const [result] = await Promise.allSettled([queryFulfilled]);
   if (result.status === 'rejected') return;
-  dispatch(privacyApi.util.updateQueryData('getDeletionRequest', undefined, () => result.value.data));
+  const entry = { endpointName: 'getDeletionRequest', arg: undefined, value: result.value.data } as const;
+  dispatch(privacyApi.util.upsertQueryEntries([entry], WRITE_RESULT_OPTIONS));
 }
 
 // A failed mutation invalidates too, so a request whose response was lost still shows as pending.

@@ -2,21 +2,21 @@
 // removed, even if the connection drops before the next refetch.
 import { createNextState } from '@reduxjs/toolkit';
 import type { Schemas } from '@/services/api/types';
+import { WRITE_RESULT_OPTIONS } from '../api/api';
 import { issuesApi } from '../api/issuesApi';
 import type { AppThunk } from '../types';
 import { getPhotoUrl } from './photoSources';
 
-const { updateQueryData, upsertQueryEntries } = issuesApi.util;
+const { upsertQueryEntries } = issuesApi.util;
 
 function hasRecord(records: { id: string }[], { id }: { id: string }): boolean {
   return records.some((record) => record.id === id);
 }
 
-/** Supersedes a fetch in flight, whose response may predate the acknowledgement. */
 export function cacheIssue(issue: Schemas['IssueDetail']): AppThunk<void> {
   return (dispatch) =>
     void dispatch(
-      upsertQueryEntries([{ endpointName: 'getIssue', arg: issue.id, value: issue }], { ignoreEarlierFetches: true }),
+      upsertQueryEntries([{ endpointName: 'getIssue', arg: issue.id, value: issue }], WRITE_RESULT_OPTIONS),
     );
 }
 
@@ -28,15 +28,20 @@ function updateCachedIssue(issueId: string, update: (issue: Schemas['IssueDetail
 }
 
 export function cacheNewIssue(issue: Schemas['IssueDetail']): AppThunk<void> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     dispatch(cacheIssue(issue));
-    dispatch(
-      updateQueryData('listIssues', { propertyId: issue.propertyId, state: 'open' }, ({ pages: [firstPage] }) => {
-        if (!firstPage || hasRecord(firstPage.items, issue)) return;
-        firstPage.items.unshift(issue);
-        firstPage.openCount += 1;
-      }),
-    );
+
+    const listArguments = { propertyId: issue.propertyId, state: 'open' } as const;
+    const { data: list } = issuesApi.endpoints.listIssues.select(listArguments)(getState());
+    if (!list) return;
+    const value = createNextState(list, ({ pages: [firstPage] }) => {
+      if (!firstPage || hasRecord(firstPage.items, issue)) return;
+      firstPage.items.unshift(issue);
+      firstPage.openCount += 1;
+    });
+    // The rest of the list is as old as it was, so it keeps its "Last updated" time.
+    const options = { ...WRITE_RESULT_OPTIONS, keepRequestState: true };
+    dispatch(upsertQueryEntries([{ endpointName: 'listIssues', arg: listArguments, value }], options));
   };
 }
 

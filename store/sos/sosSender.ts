@@ -3,6 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { getApiFailure } from '@/services/api/apiFailure';
 import type { Schemas } from '@/services/api/types';
 import { playHaptic } from '@/services/device/haptics';
+import { WRITE_RESULT_OPTIONS } from '../api/api';
 import { SOS_REQUEST_TIMEOUT_MS, sosApi } from '../api/sosApi';
 import { appForegrounded, connectionRestored } from '../deviceStatusSlice';
 import { sessionEnded, sessionStarted } from '../session/sessionSlice';
@@ -32,7 +33,8 @@ async function sendWrite({ dispatch, extra, pause }: ListenerApi, config: AxiosR
   const alert = await pause(
     extra.apiClient.request<Schemas['SosAlert']>({ ...config, timeout: SOS_REQUEST_TIMEOUT_MS }),
   );
-  dispatch(sosApi.util.upsertQueryEntries([{ endpointName: 'getLatestSosAlert', arg: undefined, value: { alert } }]));
+  const entry = { endpointName: 'getLatestSosAlert', arg: undefined, value: { alert } } as const;
+  dispatch(sosApi.util.upsertQueryEntries([entry], WRITE_RESULT_OPTIONS));
 }
 
 /** A 404 means that the request never arrived or has been replaced, so there is nothing to update. */

@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expireSession } from '../../server/tests/support/databaseOwner';
 import { createResident } from '../../server/tests/support/fixtures';
-import { findHome, pressButton, pressTab, submitSignIn } from '../support/actions';
+import { findHome, pressButton, pressTab, signInToHome, submitSignIn, waitUntilStored } from '../support/actions';
 import { backOffice, databaseOwner } from '../support/database';
+import { createPhone } from '../support/phone';
 import {
   arrangeIssuesTab,
   fillReport,
@@ -149,6 +150,28 @@ it('keeps a delivered report in the list when the list cannot be fetched again',
 
   expect(await screen.findByRole('button', { name: 'Leak' })).toHaveTextContent(/No\. \d+.*Submitted/);
   expect(screen.getByRole('tab', { name: 'Open · 1' })).toBeOnTheScreen();
+});
+
+it('keeps a delivered report in the list when a list that predates it arrives late', async () => {
+  const openListPattern = /^GET \/issues\?.*state=open/;
+  const resident = await createResident(backOffice);
+  const phone = await createPhone();
+  // Without the event stream, only this test's steps fetch the list.
+  phone.network.injectFault(/^GET \/events/, 'hang');
+  await signInToHome(resident, { phone });
+  await waitUntilStored(phone, 'listIssues');
+  const releaseEarlierResponse = phone.network.holdResponse(openListPattern);
+  phone.network.injectFault(openListPattern, 'drop-request');
+  await pressTab('Issues');
+  await waitFor(() => expect(phone.network.countOpenRequests(openListPattern)).toBe(1));
+  await sendReport(phone, 'Leak');
+  await waitForEmptyOutbox(phone);
+  await pressButton('Back');
+
+  releaseEarlierResponse();
+
+  await screen.findByText(/^You're offline\. Last updated/);
+  expect(screen.getByRole('button', { name: 'Leak' })).toBeOnTheScreen();
 });
 
 it('leaves nothing of a report on the phone after a sign-out during its upload', async () => {

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { completeDeletion, declineDeletion, listPendingDeletionRequests } from '../../server/dev/back-office/privacy';
-import { createUnlinkedResident } from '../../server/tests/support/fixtures';
-import { pressButton, submitSignIn, waitUntilStored } from '../support/actions';
+import { createResident, createUnlinkedResident } from '../../server/tests/support/fixtures';
+import { pressButton, signInToHome, submitSignIn, waitUntilStored } from '../support/actions';
 import { backOffice } from '../support/database';
 import { createPhone } from '../support/phone';
 import { arrangePendingRequest, arrangeSettings, confirmDeletionRequest } from './deletionScenario';
@@ -77,6 +77,28 @@ it('keeps showing the request as pending when the cancellation fails', async () 
   await pressButton('Cancel my request');
 
   expect(await screen.findByText(/couldn't confirm the cancellation/)).toBeOnTheScreen();
+  expect(screen.getByText('Your request is with the estate')).toBeOnTheScreen();
+});
+
+it('keeps showing the request as pending when a response that predates it arrives late', async () => {
+  const getRequestPattern = /^GET \/me\/deletion-request/;
+  const phone = await createPhone();
+  // Without the event stream, only this test's steps fetch the request.
+  phone.network.injectFault(/^GET \/events/, 'hang');
+  await signInToHome(await createResident(backOffice), { phone });
+  await pressButton('Settings');
+  await waitUntilStored(phone, 'getDeletionRequest');
+  const releaseEarlierResponse = phone.network.holdResponse(getRequestPattern);
+  phone.network.injectFault(getRequestPattern, 'drop-request');
+  await pressButton('Request data deletion');
+  await waitFor(() => expect(phone.network.countOpenRequests(getRequestPattern)).toBe(1));
+  await pressButton('Request deletion');
+  await pressButton('Yes, request deletion');
+  await screen.findByText('Your request is with the estate');
+
+  releaseEarlierResponse();
+
+  await screen.findByText(/^You're offline\. Last updated/);
   expect(screen.getByText('Your request is with the estate')).toBeOnTheScreen();
 });
 

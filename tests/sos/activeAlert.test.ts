@@ -120,3 +120,19 @@ describe('on another property', () => {
     await waitForAlerts(resident, [{ property_id: otherProperty.propertyId }]);
   });
 });
+
+test('keeps showing the alert when a response that predates it arrives late', async () => {
+  const latestAlertPattern = /^GET \/sos\/latest/;
+  const phone = await createPhone();
+  const releaseEarlierResponse = phone.network.holdResponse(latestAlertPattern);
+  phone.network.injectFault(latestAlertPattern, 'drop-request');
+  await signInToHome(await createResident(backOffice), { phone });
+  await triggerSos(phone);
+  await findStatus('Alert sent');
+
+  releaseEarlierResponse();
+
+  // A later fetch starts, and fails, only after the earlier one has settled.
+  await screen.findByText("We can't check for updates right now.");
+  expect(screen.getByRole('heading', { name: 'Alert sent' })).toBeOnTheScreen();
+});
