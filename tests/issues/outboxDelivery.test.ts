@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { expireSession } from '../../server/tests/support/databaseOwner';
 import { createResident } from '../../server/tests/support/fixtures';
-import { findHome, pressButton, pressTab, signInToHome, submitSignIn, waitUntilStored } from '../support/actions';
+import { findHome, pressButton, pressTab, signInToHome, submitSignIn } from '../support/actions';
 import { backOffice, databaseOwner } from '../support/database';
 import { createPhone } from '../support/phone';
 import {
@@ -159,7 +159,7 @@ it('keeps a delivered report in the list when a list that predates it arrives la
   // Without the event stream, only this test's steps fetch the list.
   phone.network.injectFault(/^GET \/events/, 'hang');
   await signInToHome(resident, { phone });
-  await waitUntilStored(phone, 'listIssues');
+  await screen.findByRole('button', { name: '0 open issues' });
   const releaseEarlierResponse = phone.network.holdResponse(openListPattern);
   phone.network.injectFault(openListPattern, 'drop-request');
   await pressTab('Issues');
