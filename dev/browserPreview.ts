@@ -8,6 +8,8 @@ function followSystemTheme(): void {
     const isDark = colorScheme.get() === 'dark';
     if (root.classList.contains('dark') !== isDark) root.classList.toggle('dark', isDark);
   };
+  // NativeWind starts in the light theme, whatever the system's is.
+  colorScheme.set('system');
   syncDarkClass();
   new MutationObserver(syncDarkClass).observe(root, { attributeFilter: ['class'] });
   matchMedia('(prefers-color-scheme: dark)').addEventListener('change', syncDarkClass);
