@@ -34,8 +34,10 @@ for (const colorScheme of ['dark', 'light'] as const) {
     await page.setViewportSize({ width: 390, height: 1200 });
     await signInToHome(page, resident);
     await pressButton(page, new RegExp(MEETING_NOTICE.title));
-    // A trial click waits until the screen has stopped sliding.
-    await page.getByRole('link', { name: 'meeting pack' }).click({ trial: true });
+    await expect(page.getByRole('link', { name: 'meeting pack' })).toBeVisible();
+    // Home is hidden when the transition ends. Until then, axe cannot tell the background of text that wraps.
+    await expect(page.getByText('Latest notices', { exact: true })).toBeHidden();
+    await expect(page.locator('html.dark')).toHaveCount(colorScheme === 'dark' ? 1 : 0);
 
     const { violations, passes } = await new AxeBuilder({ page }).withRules('color-contrast').analyze();
 
